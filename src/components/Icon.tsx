@@ -1,0 +1,13 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import type { ColorName } from "@/constants/colors";
+import { useTheme } from "@/hooks/app/use-theme";
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+type Props = { name: IconName; size?: number; color?: ColorName };
+
+/** Always decorative: the control or text beside it carries the meaning. */
+export function Icon({ name, size = 22, color = "text" }: Props) {
+  const { colors } = useTheme();
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}

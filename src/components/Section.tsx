@@ -1,0 +1,20 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { SectionLabel } from "./SectionLabel";
+
+export function Section({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}) {
+  return (
+    <View style={styles.section}>
+      <SectionLabel>{title}</SectionLabel>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: 8, marginTop: 8 } });
