@@ -60,16 +60,17 @@ export function createSimulatedConnection(
     hasDumped = true;
     const completeFrames = createDumpFrames(config, memory);
     const frames = diffuser.transformDump?.(completeFrames) ?? completeFrames;
-    const intervalMs = Math.floor(
-      latencies.dumpMs / Math.max(1, frames.length - 1)
-    );
+    const getOffsetMs = (index: number) =>
+      Math.round((latencies.dumpMs * index) / Math.max(1, frames.length - 1));
 
     function sendFrame(index: number): void {
       const frame = frames[index];
       if (!frame) return;
       const [opcode = 0, tank, , , , slotIndex] = frame;
       const resumeDump = () =>
-        startTimer("dump", intervalMs, () => sendFrame(index + 1));
+        startTimer("dump", getOffsetMs(index + 1) - getOffsetMs(index), () =>
+          sendFrame(index + 1)
+        );
       if (
         usesAcknowledgements &&
         opcode >= 0x40 &&

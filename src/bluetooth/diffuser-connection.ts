@@ -56,7 +56,11 @@ export function createDiffuserConnection(
     // Android can fail to connect by id until a scan has seen the diffuser.
     if (!scanner.hasDiscovered(id)) {
       const scan = scanner.scan(DISCOVERY_TIMEOUT_MS, {
-        onDiscover: (diffuser) => diffuser.id === id && scanner.stopScan(),
+        onDiscover: (diffuser) => {
+          // Once this connect is cancelled, the running scan may belong to another request.
+          if (diffuser.id === id && !channel.scope.isCancelled())
+            scanner.stopScan();
+        },
       });
       // The connect can succeed without this scan, and reports a Bluetooth fault itself.
       await channel.scope.waitFor(

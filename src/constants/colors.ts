@@ -32,7 +32,7 @@ export const PALETTES = {
     success: "#356A14",
     danger: "#B0251D",
     dangerSurface: "#FBE3E0",
-    tank1: "#BC7408",
+    tank1: "#BB7308",
     tank2: "#24759A",
     scrim: "rgba(29, 26, 23, 0.45)",
     highlight: "#FFFFFF",

@@ -1,24 +1,21 @@
 import { useTranslation } from "react-i18next";
-import { Switch, View } from "react-native";
+import { View } from "react-native";
 import { DiffuserDrawing } from "@/components/diffuser/DiffuserDrawing";
 import { FailureNotice } from "@/components/FailureNotice";
-import { GroupedRow } from "@/components/GroupedRow";
 import { HelpText } from "@/components/HelpText";
 import { Hero } from "@/components/Hero";
 import { MenuRow } from "@/components/MenuRow";
-import { RowContent } from "@/components/RowContent";
 import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
 import { SegmentedPicker } from "@/components/SegmentedPicker";
+import { SwitchRow } from "@/components/SwitchRow";
 import { LANGUAGES, THEME_PREFERENCES } from "@/domain/settings";
 import { useSettings } from "@/hooks/app/use-settings";
-import { useTheme } from "@/hooks/app/use-theme";
 import { useIsPinEnabled } from "@/hooks/pin/use-pin";
 import type { ScreenProps } from "./routes";
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { settings, hasSaveFailed, actions } = useSettings();
   const isPinEnabled = useIsPinEnabled();
 
@@ -30,27 +27,18 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
       />
       <Section title={t("settings.security")}>
         <View>
-          <GroupedRow isFirst isLast={!isPinEnabled}>
-            <RowContent
-              icon="lock-closed-outline"
-              label={t("settings.pinLock")}
-            >
-              <Switch
-                aria-label={t("settings.pinLock")}
-                value={isPinEnabled}
-                onValueChange={(isEnabled) =>
-                  navigation.navigate("PinSetup", {
-                    purpose: isEnabled ? "set" : "remove",
-                  })
-                }
-                trackColor={{
-                  true: colors.accent,
-                  false: colors.textSecondary,
-                }}
-                thumbColor={colors.highlight}
-              />
-            </RowContent>
-          </GroupedRow>
+          <SwitchRow
+            isFirst
+            isLast={!isPinEnabled}
+            icon="lock-closed-outline"
+            label={t("settings.pinLock")}
+            isOn={isPinEnabled}
+            onPress={() =>
+              navigation.navigate("PinSetup", {
+                purpose: isPinEnabled ? "remove" : "set",
+              })
+            }
+          />
           {isPinEnabled && (
             <MenuRow
               isLast

@@ -108,9 +108,12 @@ export function createBlePlxTransport(
     connection: Connection,
     { onNotification, onDrop }: ConnectionListeners
   ): void {
+    let hasDropped = false;
+
     async function handleDrop(error: unknown): Promise<void> {
-      // A monitor also reports an error after our own `remove()`.
-      if (current !== connection) return;
+      // Both listeners report one drop, and the monitor also reports our own `remove()`.
+      if (current !== connection || hasDropped) return;
+      hasDropped = true;
       const translatedError = await translateBleError(
         error,
         "connected",

@@ -15,6 +15,7 @@ export function SpaceHeader({ label, onSwitchPower }: Props) {
         <View style={styles.buttons}>
           <IconButton
             icon="power"
+            color="accentText"
             label={t("list.spaceOn", { name: label })}
             onPress={() => onSwitchPower(true)}
           />

@@ -1,0 +1,43 @@
+import { test } from "../helpers/preview";
+import { DETAIL_AND_EDITOR_STATES } from "./states/detail-and-editor";
+import { LIST_AND_ADD_STATES } from "./states/list-and-add";
+import { OPERATION_STATES } from "./states/operations";
+import {
+  PIN_AND_SETTINGS_STATES,
+  RENDER_FAULT_MESSAGE,
+} from "./states/pin-and-settings";
+
+const STATES = {
+  ...LIST_AND_ADD_STATES,
+  ...DETAIL_AND_EDITOR_STATES,
+  ...OPERATION_STATES,
+  ...PIN_AND_SETTINGS_STATES,
+};
+const VIEWPORTS = [
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
+];
+const TRANSITION_MS = 350;
+
+for (const locale of ["en", "es"]) {
+  test.describe(locale, () => {
+    test.use({ locale, allowedError: RENDER_FAULT_MESSAGE });
+
+    for (const [name, reachState] of Object.entries(STATES)) {
+      test(`${name} renders without an error`, async ({ preview, page }) => {
+        await reachState(preview);
+
+        for (const viewport of VIEWPORTS) {
+          await page.setViewportSize(viewport);
+          for (const colorScheme of ["dark", "light"]) {
+            await page.emulateMedia({ colorScheme });
+            await page.waitForTimeout(TRANSITION_MS);
+            await page.screenshot({
+              path: `screenshots/${locale}-${colorScheme}-${viewport.width}/${name}.png`,
+            });
+          }
+        }
+      });
+    }
+  });
+}
