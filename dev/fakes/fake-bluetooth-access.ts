@@ -8,6 +8,7 @@ export function createFakeBluetoothAccess({
 }: Simulation): BluetoothAccess {
   return {
     canRequestEnable: Platform.OS !== "ios",
+    usesLocationPermission: false,
     getStatus: async () => getBluetoothStatus(),
     requestPermission: async () => {
       if (store.getState().permission === "undetermined")

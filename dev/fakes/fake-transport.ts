@@ -25,8 +25,6 @@ type Connection = {
   id: string;
 };
 
-export type FakeTransport = ReturnType<typeof createFakeTransport>;
-
 /** Throws a plain `Error` for a call that breaks the transport's contract, so that a test fails on it. */
 export function createFakeTransport(simulation: Simulation) {
   const getStatusError = () =>

@@ -20,7 +20,7 @@ export type DiffuserMemory = {
 };
 
 /** A slot in plain terms. `weekdays` has Sunday at bit 0, as on the wire. */
-export type StoredSlot = {
+type StoredSlot = {
   tank: number;
   index: number;
   start: string;

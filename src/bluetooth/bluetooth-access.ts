@@ -7,6 +7,8 @@ export type BluetoothStatus =
 export type BluetoothAccess = {
   /** False where the system offers no dialog that switches Bluetooth on. */
   canRequestEnable: boolean;
+  /** True on Android 11 and earlier, where scanning needs the Location permission. */
+  usesLocationPermission: boolean;
   /** Never shows a prompt. */
   getStatus: () => Promise<BluetoothStatus>;
   requestPermission: () => Promise<BluetoothStatus>;

@@ -4,6 +4,8 @@ import { MIN_TARGET_SIZE } from "@/constants/layout";
 import { useLayout } from "@/hooks/app/use-layout";
 
 const GAP = 4;
+/** A chip may take this much of the gap, which fits seven weekdays on a 360-point phone. */
+const GAP_TOLERANCE = 1;
 
 type Props = {
   /** In descending order; the first count whose cells are wide enough is used. */
@@ -18,7 +20,9 @@ export function ChipGrid({ columnCounts, inset = 0, children }: Props) {
   const minCellWidth = MIN_TARGET_SIZE * Math.max(1, fontScale * 0.85);
   const columnCount =
     columnCounts.find(
-      (count) => (contentWidth - 2 * inset + GAP) / count - GAP >= minCellWidth
+      (count) =>
+        (contentWidth - 2 * inset + GAP) / count - GAP >=
+        minCellWidth - GAP_TOLERANCE
     ) ?? Math.min(...columnCounts);
 
   return (

@@ -14,7 +14,7 @@ type Props = {
 export function Hero({ illustration, title, message, isFilling }: Props) {
   return (
     <View style={[styles.hero, isFilling && styles.filling]}>
-      {illustration}
+      {illustration && <View style={styles.illustration}>{illustration}</View>}
       <ThemedText role="heading" variant="title" isCentered>
         {title}
       </ThemedText>
@@ -30,5 +30,6 @@ export function Hero({ illustration, title, message, isFilling }: Props) {
 const styles = StyleSheet.create({
   hero: { alignItems: "center", gap: 8, paddingVertical: 8 },
   filling: { flexGrow: 1, justifyContent: "center" },
-  message: { maxWidth: 340 },
+  illustration: { marginBottom: 6 },
+  message: { maxWidth: 340, fontVariant: ["tabular-nums"] },
 });

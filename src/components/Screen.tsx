@@ -1,5 +1,5 @@
 import { HeaderHeightContext } from "@react-navigation/elements";
-import { use, type ReactNode } from "react";
+import { use, type ReactNode, type Ref } from "react";
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -47,10 +47,15 @@ export function ScreenFrame({ children, footer }: Props) {
   );
 }
 
-export function Screen({ children, footer }: Props) {
+export function Screen({
+  children,
+  footer,
+  scrollRef,
+}: Props & { scrollRef?: Ref<ScrollView> }) {
   return (
     <ScreenFrame footer={footer}>
       <ScrollView
+        ref={scrollRef}
         {...SCROLL_PROPS}
         contentContainerStyle={[
           SCROLL_PROPS.contentContainerStyle,

@@ -102,7 +102,7 @@ export function createBulkRunStore(
         const { run } = get();
         if (!run || !isRunResumable(run, Date.now()) || pass.isStopRequested)
           return;
-        context.connections.cancelAll();
+        context.connections.releaseConnection();
         await runBulkOperation(context, listRemainingIds(run), run.operation, {
           isStopRequested: () => pass.isStopRequested,
           onProgress: (progress) => currentPass === pass && set({ progress }),

@@ -41,7 +41,12 @@ const INITIAL_STATE: Omit<DiscoveryState, "actions"> = {
 
 export function createDiscoveryStore({ link, connections }: OperationContext) {
   let isOrderFrozen = false;
+  let isInspecting = false;
   let latestScanId = 0;
+
+  function cancelInspection(): void {
+    if (isInspecting) connections.cancelAll();
+  }
 
   return createStore<DiscoveryState>()((set, get) => {
     function addResult(diffuser: DiscoveredDiffuser): void {
@@ -96,14 +101,18 @@ export function createDiscoveryStore({ link, connections }: OperationContext) {
         freezeOrder: () => {
           isOrderFrozen = true;
         },
-        inspectDiffuser: (id, loginCode) =>
-          captureResult(
+        inspectDiffuser: async (id, loginCode) => {
+          isInspecting = true;
+          const result = await captureResult(
             connections.runConnected(id, link.readState, loginCode)
-          ),
-        cancelInspection: connections.cancelAll,
+          );
+          isInspecting = false;
+          return result;
+        },
+        cancelInspection,
         resetDiscovery: () => {
           latestScanId += 1;
-          connections.cancelAll();
+          cancelInspection();
           set(INITIAL_STATE);
         },
       },

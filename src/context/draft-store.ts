@@ -3,7 +3,7 @@ import type { Slot } from "@/domain/schedule";
 import type { ScheduleDraft } from "@/domain/schedule-draft";
 import { omitId, type ById } from "./by-id";
 
-export type EditorDraft = { draft: ScheduleDraft; baseSlots: Slot[] };
+type EditorDraft = { draft: ScheduleDraft; baseSlots: Slot[] };
 
 type DraftState = {
   /** Created by the first edit. Kept outside the navigator, which the PIN gate unmounts. */

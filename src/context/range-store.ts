@@ -10,7 +10,7 @@ import type { OperationContext } from "@/operations/operation-context";
 import { captureResult } from "@/operations/result";
 import type { ById } from "./by-id";
 
-/** Limits how often a mere sighting rewrites a record. */
+/** Limits how often a scan result alone rewrites a record. */
 const LAST_SEEN_RESOLUTION_MS = 10 * 60_000;
 const OUT_OF_RANGE: RangeStatus = { isInRange: false };
 
@@ -36,7 +36,7 @@ export function createRangeStore(
       set({ ranges: { ...get().ranges, [id]: range } });
     }
 
-    function handleFirstSighting({ id, rssi }: DiscoveredDiffuser): void {
+    function handleFirstDiscovery({ id, rssi }: DiscoveredDiffuser): void {
       const signalStrength = getSignalStrength(rssi);
       const range = get().ranges[id];
       if (!range?.isInRange || range.signalStrength !== signalStrength)
@@ -67,7 +67,7 @@ export function createRangeStore(
           const onDiscover = (diffuser: DiscoveredDiffuser) => {
             if (latestCheck !== seenIds || seenIds.has(diffuser.id)) return;
             seenIds.add(diffuser.id);
-            handleFirstSighting(diffuser);
+            handleFirstDiscovery(diffuser);
           };
           const result = await captureResult(
             connections.scan(SCAN_DURATION_MS, { isLowPriority, onDiscover })

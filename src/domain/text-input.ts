@@ -4,7 +4,7 @@ export const CAPACITY_RANGE_ML = { minimum: 1, maximum: 10_000 };
 export const RATE_RANGE_ML_PER_HOUR = { minimum: 0.01, maximum: 100 };
 
 export type NumberRange = { minimum: number; maximum: number };
-export type ParseResult<Value, ErrorType> =
+type ParseResult<Value, ErrorType> =
   { value: Value; error?: undefined } | { value?: undefined; error: ErrorType };
 
 export function parseSpaceLabel(

@@ -91,7 +91,7 @@ export const en = {
     undetermined: {
       title: "Let Bruma find your diffusers",
       message:
-        "Bruma uses Bluetooth to find nearby diffusers and send them their schedule, and only while the app is open. Older Android phones ask for this as Location; Bruma never reads where you are.",
+        "Bruma uses Bluetooth to find nearby diffusers and send them their schedule, and only while the app is open.",
     },
     denied: {
       title: "Bluetooth access is turned off",
@@ -113,6 +113,8 @@ export const en = {
       message:
         "This version of Android only finds Bluetooth devices while Location is on. Bruma never reads where you are.",
     },
+    locationPermissionNote:
+      "This version of Android asks for it as Location; Bruma never reads where you are.",
     offInstructions:
       "Turn it on in Control Centre, or in Settings › Bluetooth.",
     allow: "Allow Bluetooth",
@@ -323,7 +325,7 @@ export const en = {
     unusedSpoken: "not in use",
     low: "Low",
     full: "Full",
-    roughEstimate:
+    approximateNote:
       "Rough estimate. Enter the tank size and oil use in “Refill / reset oil” to improve it.",
     volume: "{{remainingMl}} of {{capacityMl}} ml",
   },
@@ -336,7 +338,6 @@ export const en = {
       "Bruma assumes these for this model. The manual has the real figures.",
     capacity: "Tank size (ml)",
     rate: "Oil use (ml per hour of misting)",
-    invalidProfile: "Check the tank size and oil use.",
     notNumber: "Enter a number, such as {{example}}.",
     ambiguous: "Leave out the thousands separator, or use up to two decimals.",
     outOfRange: "Enter a number from {{minimum}} to {{maximum}}.",
@@ -374,11 +375,12 @@ export const en = {
     keepOpen: "Keep Bruma open. Nearby diffusers go first.",
     nearbyDone: "The nearby diffusers are done",
     noneNearby: "None of these was found nearby",
-    walkOn: "You can stop and walk on, or wait while Bruma tries the rest.",
+    stopHint: "You can stop and walk on, or wait while Bruma tries the rest.",
     stop: "Stop",
     stopping: "Stopping…",
     retry: "Retry {{remainingCount}}",
-    updated: "{{updatedCount}} of {{totalCount}} updated",
+    updated_one: "{{updatedCount}} of {{count}} updated",
+    updated_other: "{{updatedCount}} of {{count}} updated",
     outOfRange: "{{count}} out of range",
     failed_one: "{{count}} failed",
     failed_other: "{{count}} failed",

@@ -100,7 +100,7 @@ export const es: Translations = {
     undetermined: {
       title: "Deja que Bruma encuentre tus difusores",
       message:
-        "Bruma usa el Bluetooth para encontrar los difusores cercanos y enviarles su horario, y solo mientras la app está abierta. Los Android más antiguos lo piden como permiso de ubicación; Bruma nunca consulta dónde estás.",
+        "Bruma usa el Bluetooth para encontrar los difusores cercanos y enviarles su horario, y solo mientras la app está abierta.",
     },
     denied: {
       title: "Bruma no tiene acceso al Bluetooth",
@@ -122,6 +122,8 @@ export const es: Translations = {
       message:
         "Esta versión de Android solo encuentra dispositivos Bluetooth con la ubicación activada. Bruma nunca consulta dónde estás.",
     },
+    locationPermissionNote:
+      "Esta versión de Android lo pide como permiso de ubicación; Bruma nunca consulta dónde estás.",
     offInstructions:
       "Actívalo en el Centro de control o en Ajustes › Bluetooth.",
     allow: "Permitir Bluetooth",
@@ -131,8 +133,8 @@ export const es: Translations = {
   list: {
     title: "Difusores",
     add: "Añadir difusor",
-    allOn: "Encender todos",
-    allOff: "Apagar todos",
+    allOn: "Encender todo",
+    allOff: "Apagar todo",
     emptyTitle: "Aún no hay difusores",
     emptyMessage: "Enchufa uno y acércate. Seguirá su horario aunque te vayas.",
     noSpace: "Sin espacio asignado",
@@ -335,7 +337,7 @@ export const es: Translations = {
     unusedSpoken: "sin uso",
     low: "Bajo",
     full: "Lleno",
-    roughEstimate:
+    approximateNote:
       "Cálculo aproximado. Para afinarlo, indica la capacidad y el consumo en «Rellenar / ajustar aceite».",
     volume: "{{remainingMl}} de {{capacityMl}} ml",
   },
@@ -348,7 +350,6 @@ export const es: Translations = {
       "Bruma supone estos valores para este modelo. Los reales vienen en el manual.",
     capacity: "Capacidad del depósito (ml)",
     rate: "Consumo (ml por hora de nebulización)",
-    invalidProfile: "Revisa la capacidad y el consumo.",
     notNumber: "Escribe un número, por ejemplo {{example}}.",
     ambiguous: "Quita el separador de miles o usa dos decimales como máximo.",
     outOfRange: "Escribe un número entre {{minimum}} y {{maximum}}.",
@@ -387,16 +388,17 @@ export const es: Translations = {
     keepOpen: "Deja Bruma abierta. Primero van los más cercanos.",
     nearbyDone: "Ya están los difusores cercanos",
     noneNearby: "Ninguno de estos está cerca",
-    walkOn:
+    stopHint:
       "Puedes parar y seguir tu ronda, o esperar a que Bruma pruebe con el resto.",
     stop: "Parar",
     stopping: "Parando…",
     retry: "Reintentar {{remainingCount}}",
-    updated: "Actualizados: {{updatedCount}} de {{totalCount}}",
-    outOfRange: "{{count}} fuera de alcance",
+    updated_one: "{{updatedCount}} de {{count}} actualizado",
+    updated_other: "{{updatedCount}} de {{count}} actualizados",
+    outOfRange: "{{count}}\u00a0fuera de alcance",
     failed_one: "{{count}} fallido",
     failed_other: "{{count}} fallidos",
-    skipped: "{{count}} sin intentar",
+    skipped: "{{count}}\u00a0sin intentar",
     allDone: "Todos los difusores lo han confirmado.",
     moveCloser: "Acércate a los que faltan y vuelve a intentarlo.",
     keptPending:

@@ -71,6 +71,11 @@ export function createConnectionManager({
     closeConnection();
   }
 
+  /** Navigating never interrupts a write that the user started; that task closes the connection itself. */
+  function cancelIfIdle(): void {
+    if (pendingTaskCount === 0) cancelAll();
+  }
+
   async function connectAndRead(
     id: string,
     loginCode: string | undefined
@@ -153,15 +158,14 @@ export function createConnectionManager({
     },
 
     retainConnection: (id: string): void => {
-      if (state?.diffuserId !== id) cancelAll();
+      if (state?.diffuserId !== id) cancelIfIdle();
       retainedId = id;
       connectRetained();
     },
 
-    /** A write that the user started may finish; it closes the connection itself. */
     releaseConnection: (): void => {
       retainedId = null;
-      if (pendingTaskCount === 0) cancelAll();
+      cancelIfIdle();
     },
 
     scan: (durationMs: number, options: ScanOptions): Promise<ScanEnd> =>

@@ -3,7 +3,7 @@ import { addFailedAttempt, type PinRecord } from "@/domain/pin";
 import type { CryptoService } from "@/system/crypto-service";
 import { captureResult } from "./result";
 
-export type PinContext = { repository: PinRepository; crypto: CryptoService };
+type PinContext = { repository: PinRepository; crypto: CryptoService };
 
 function hashPin(
   crypto: CryptoService,

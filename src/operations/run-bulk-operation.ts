@@ -17,7 +17,7 @@ export type BulkProgress =
       isWriting: boolean;
     };
 
-export type BulkObserver = {
+type BulkObserver = {
   isStopRequested: () => boolean;
   onProgress: (progress: BulkProgress) => void;
   /** Awaited, so that each outcome is stored before the run continues. */
@@ -70,18 +70,18 @@ export async function runBulkOperation(
 
   for (const diffuserId of new Set([...discoveredIds, ...diffuserIds])) {
     if (observer.isStopRequested()) return;
-    const turn = {
+    const step = {
       phase: discoveredIds.includes(diffuserId) ? "discovered" : "undiscovered",
       diffuserId,
       discoveredCount: discoveredIds.length,
     } as const;
     let hasConnected = false;
-    observer.onProgress({ ...turn, isWriting: false });
+    observer.onProgress({ ...step, isWriting: false });
 
     const result = await captureResult(
       context.connections.runConnected(diffuserId, async () => {
         hasConnected = true;
-        observer.onProgress({ ...turn, isWriting: true });
+        observer.onProgress({ ...step, isWriting: true });
         // This outcome stands if anything, even a killed process, interrupts the write.
         await observer.onOutcome(diffuserId, "failed");
         await applyOperation(context, diffuserId, operation);

@@ -41,6 +41,9 @@ function DiffuserDetail({
   const canCopy = useRecordCount() > 1 && record.schedule.slots.length > 0;
   const connectionErrorCode =
     connection?.status === "failed" ? connection.errorCode : null;
+  // The pending schedule's own notice covers a lost connection, and its Retry reconnects.
+  const isErrorCovered =
+    pendingSchedule !== null && connectionErrorCode === "disconnected";
 
   useLayoutEffect(
     () => navigation.setOptions({ title: diffuser.name }),
@@ -92,7 +95,9 @@ function DiffuserDetail({
       )}
       <ConnectionNotice
         diffuser={diffuser}
-        errorCode={power.errorCode ?? connectionErrorCode}
+        errorCode={
+          power.errorCode ?? (isErrorCovered ? null : connectionErrorCode)
+        }
         onRetry={retryConnection}
       />
       {pendingSchedule && (

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl, SectionList, StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
@@ -67,6 +67,12 @@ function PopulatedList({ navigation }: Props) {
   const openDetail = useCallback(
     (id: string) => navigation.navigate("DiffuserDetail", { id }),
     [navigation]
+  );
+
+  const { dismissLastAdded } = useRecordActions();
+  useEffect(
+    () => navigation.addListener("blur", dismissLastAdded),
+    [navigation, dismissLastAdded]
   );
 
   function startRun(

@@ -1,11 +1,10 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ScrollView } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { FailureNotice } from "@/components/FailureNotice";
 import { joinParts } from "@/components/format-text";
-import { Notice } from "@/components/Notice";
 import { Bottle } from "@/components/oil/Bottle";
 import {
   formatOilPercent,
@@ -57,6 +56,7 @@ function Refill({ navigation, record }: ScreenProps<"Refill"> & RecordProps) {
   const form = useRefillForm(record);
   const [tank, setTank] = useState(1);
   const [shouldShowErrors, setShouldShowErrors] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
   const { refillTanks } = useCommands();
   const { errorCode, runCommand } = useCommandRunner();
   const isSaving = useIsCommandRunning(id, "refill");
@@ -67,7 +67,12 @@ function Refill({ navigation, record }: ScreenProps<"Refill"> & RecordProps) {
 
   async function saveRefills(): Promise<void> {
     setShouldShowErrors(true);
-    if (form.invalidTank !== undefined) return setTank(form.invalidTank);
+    if (form.invalidTank !== undefined) {
+      setTank(form.invalidTank);
+      // The fields are last on the screen, and their errors are laid out in the next frame.
+      requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+      return;
+    }
     if (await runCommand(refillTanks(id, form.refills))) {
       guard.leaveWithoutAsking(() =>
         navigation.popTo("DiffuserDetail", { id, confirmation: "refillSaved" })
@@ -77,6 +82,7 @@ function Refill({ navigation, record }: ScreenProps<"Refill"> & RecordProps) {
 
   return (
     <Screen
+      scrollRef={scrollRef}
       footer={
         <>
           <FailureNotice
@@ -84,9 +90,7 @@ function Refill({ navigation, record }: ScreenProps<"Refill"> & RecordProps) {
             errorCode={errorCode}
             diffuserName={name}
           />
-          {shouldShowErrors && form.invalidTank !== undefined && (
-            <Notice tone="danger" title={t("refill.invalidProfile")} />
-          )}
+
           <Button
             label={isSaving ? t("common.saving") : t("refill.save")}
             isBusy={isSaving}

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { FailureNotice } from "@/components/FailureNotice";
 import { HelpText } from "@/components/HelpText";
@@ -90,10 +91,12 @@ function ScheduleEditor({
         {record.schedule.dirty && !isSaving && (
           <Notice tone="danger" title={t("pending.notSaved")} />
         )}
-        {lastPower === "off" && (
-          <HelpText isCentered>{t("schedule.offNote")}</HelpText>
-        )}
-        <OilForecast record={record} slots={resolveSlots(draft)} />
+        <View>
+          {lastPower === "off" && (
+            <HelpText isCentered>{t("schedule.offNote")}</HelpText>
+          )}
+          <OilForecast record={record} slots={resolveSlots(draft)} />
+        </View>
       </>
     );
   }

@@ -113,3 +113,14 @@ test("Bluetooth going off ends the run without blaming a diffuser", async () => 
 
   expect(screen.getByText("2 of 3 updated; 1 not tried")).toBeOnTheScreen();
 });
+
+test("a run waits for the return from Android's enable dialog", async () => {
+  const app = await startAllOff([], { isBluetoothOn: false });
+
+  await app.emitAppState("background");
+  await app.setSimulation({ isBluetoothOn: true });
+  await app.emitAppState("active");
+  await waitForText("Done");
+
+  expect(screen.getByText("3 of 3 updated")).toBeOnTheScreen();
+});

@@ -203,3 +203,29 @@ test("Forget leaves the schedule on the diffuser", async () => {
 
   expect(app.listDiffuserTimes()).toEqual(["18:00-22:00"]);
 });
+
+test("opening another diffuser does not interrupt a switch", async () => {
+  const app = await launchApp([
+    createLobby({ model: "HLS450+" }),
+    createLobby({ name: "Gym" }),
+  ]);
+  await openDetail();
+  await pressControl("Power", "switch");
+
+  await goBack();
+  await openDetail("Gym");
+
+  expect(app.readStoredRecord().diffuser.lastPower).toBe("off");
+});
+
+test("a failed switch is no longer shown once the diffuser has been read again", async () => {
+  const app = await launchOnDetail();
+  await app.setFault("dropMidWrite");
+  await pressControl("Power", "switch");
+  await waitForText(/was lost/);
+
+  await app.visitBackground(1_000);
+  await waitForText("Connected");
+
+  expect(screen.queryByText(/was lost/)).toBeNull();
+});

@@ -8,7 +8,7 @@ import {
 } from "../helpers/app-driver";
 
 /** The hotel's ground floor has seven diffusers and covers all four behaviours. */
-const UNIT_NUMBERS = [1, 2, 3, 4, 5, 6, 7];
+const DIFFUSER_NUMBERS = [1, 2, 3, 4, 5, 6, 7];
 
 const INTERRUPTIONS = {
   stopped: async () => {
@@ -22,9 +22,9 @@ const INTERRUPTIONS = {
 describe.each(Object.keys(INTERRUPTIONS))(
   "a hotel run that is %s",
   (interruption) => {
-    test.each(UNIT_NUMBERS)(
+    test.each(DIFFUSER_NUMBERS)(
       "at diffuser %i keeps every earlier result and reports only confirmed ones",
-      async (unitNumber) => {
+      async (diffuserNumber) => {
         const app = await launchApp(SCENARIOS.hotel);
         const listContactedIds = () =>
           app.ids.filter(
@@ -32,12 +32,12 @@ describe.each(Object.keys(INTERRUPTIONS))(
           );
         await pressControl("All off");
         // Odd diffusers are interrupted after their login, even ones after their power command.
-        const opcode = unitNumber % 2 === 1 ? "8f" : "2d";
+        const opcode = diffuserNumber % 2 === 1 ? "8f" : "2d";
         await waitUntil(
           () =>
             app.ids.filter(
               (_, index) => app.listCommands(opcode, index).length > 0
-            ).length >= unitNumber
+            ).length >= diffuserNumber
         );
         const finishedCount = listContactedIds().length - 1;
 

@@ -85,3 +85,12 @@ test("an attempt that cannot be stored reveals no result", async () => {
     screen.getByText("Couldn’t reach this phone’s secure storage. Try again.")
   ).toBeOnTheScreen();
 });
+
+test("a clock moved back after a lock has ended shows a countdown of at most the penalty", async () => {
+  const app = await enterWrongPins(5);
+  await waitMs(61_000);
+
+  await app.visitBackground(-86_400_000);
+
+  expect(readCountdown()).toBe("1:00");
+});

@@ -20,7 +20,7 @@ const STORAGE_FAILED =
   "Couldn’t save on this phone. Free up some space and try again.";
 const SAMPLES = [createLobby(), createLobby({ name: "Gym", model: "A313" })];
 
-const DAMAGES = {
+const RECORD_FAULTS = {
   corrupt: (store, key) =>
     store.items.set(key, '{"formatVersion":1,"diffuser":'),
   invalid: (store, key) =>
@@ -33,11 +33,11 @@ const DAMAGES = {
   unreadable: (store, key) => (store.faults.unreadableKey = key),
 };
 
-describe.each(Object.keys(DAMAGES))("a %s record", (damage) => {
-  async function launchDamaged() {
+describe.each(Object.keys(RECORD_FAULTS))("a %s record", (fault) => {
+  async function launchWithFault() {
     const app = await launchApp(SAMPLES);
     const key = app.findRecordKey(0);
-    DAMAGES[damage](app.keyValueStore, key);
+    RECORD_FAULTS[fault](app.keyValueStore, key);
     const storedText = app.keyValueStore.items.get(key);
     await app.restartApp();
     return {
@@ -46,14 +46,14 @@ describe.each(Object.keys(DAMAGES))("a %s record", (damage) => {
   }
 
   test("the other records load and the list says that one could not be read", async () => {
-    await launchDamaged();
+    await launchWithFault();
 
     expect(getRow("Gym")).toBeOnTheScreen();
     expect(screen.getByText("1 diffuser couldn’t be read")).toBeOnTheScreen();
   });
 
   test("it stays untouched when its diffuser is added again", async () => {
-    const { isUntouched } = await launchDamaged();
+    const { isUntouched } = await launchWithFault();
 
     await pressControl("Add diffuser");
     await selectDiscovered("A316");

@@ -2,7 +2,7 @@ import { Platform } from "react-native";
 import { BleError } from "react-native-ble-plx";
 import { CHARACTERISTIC_UUID } from "@/bluetooth/protocol/constants";
 
-export function createBleError(errorCode) {
+function createBleError(errorCode) {
   return new BleError(
     {
       errorCode,

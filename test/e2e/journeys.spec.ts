@@ -6,23 +6,23 @@ test("a saved schedule is read back from the diffuser after a reload", async ({
   preview,
   page,
 }) => {
-  await preview.open("empty");
-  await preview.press("Add diffuser");
-  await preview.press("Allow Bluetooth");
+  await preview.openScenario("empty");
+  await preview.pressControl("Add diffuser");
+  await preview.pressControl("Allow Bluetooth");
   await preview.findRow("A305M").click();
-  await preview.type("Name", "Lobby");
-  await preview.press("Save");
+  await preview.typeText("Name", "Lobby");
+  await preview.pressControl("Save");
   await preview.openDetail("Lobby");
-  await preview.press("Edit schedule");
+  await preview.pressControl("Edit schedule");
   await preview.selectSegment("Custom");
   await preview.setTime(1, "start", "09:00");
   await preview.setTime(1, "end", "14:00");
-  await preview.press("Add slot");
+  await preview.pressControl("Add slot");
   await preview.setTime(2, "end", "22:00");
   await preview.setTime(2, "start", "18:00");
-  await preview.press("Saturday", "checkbox");
-  await preview.press("Sunday", "checkbox");
-  await preview.press("Save");
+  await preview.pressControl("Saturday", "checkbox");
+  await preview.pressControl("Sunday", "checkbox");
+  await preview.pressControl("Save");
   await preview.waitForText("Schedule saved and confirmed by the diffuser");
 
   await page.reload();
@@ -37,8 +37,8 @@ test("a reload keeps what was changed after loading a scenario", async ({
   preview,
   page,
 }) => {
-  await preview.open("home");
-  await preview.press("All off");
+  await preview.openScenario("home");
+  await preview.pressControl("All off");
   await preview.waitForText("3 of 3 updated");
 
   await page.reload();
@@ -47,7 +47,7 @@ test("a reload keeps what was changed after loading a scenario", async ({
 });
 
 test("the test PIN opens the gate", async ({ preview }) => {
-  await preview.open("pin-enabled");
+  await preview.openScenario("pin-enabled");
 
   await preview.enterPin(TEST_PIN);
 
@@ -57,8 +57,8 @@ test("the test PIN opens the gate", async ({ preview }) => {
 test("the control panel switches the scenario", async ({ preview, page }) => {
   await page.goto("/");
 
-  await preview.press("Simulator panel");
-  await preview.press("Scenario: hotel");
+  await preview.pressControl("Simulator panel");
+  await preview.pressControl("Scenario: hotel");
 
   await expect(preview.findRow("Bar")).toBeVisible();
 });

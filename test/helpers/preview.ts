@@ -20,16 +20,16 @@ function createPreview(page, language) {
     t,
     findControl,
     findRow,
-    press: (name, role?) => findControl(name, role).click(),
-    type: (label, text) => findControl(label, "textbox").fill(text),
+    pressControl: (name, role?) => findControl(name, role).click(),
+    typeText: (label, text) => findControl(label, "textbox").fill(text),
     waitForText: (text) =>
       expect(
         page.getByText(text).filter({ visible: true }).first()
       ).toBeVisible(),
     selectSegment: (label) => page.getByTestId(label).click(),
-    skipTime: (durationMs) => page.clock.runFor(durationMs),
+    advanceTime: (durationMs) => page.clock.runFor(durationMs),
 
-    open: async (scenario) => {
+    openScenario: async (scenario) => {
       await page.clock.install({ time: START_TIME });
       await page.goto(`/?scenario=${scenario}&panel=hidden`);
       await page.getByRole("heading").first().waitFor();
@@ -73,11 +73,11 @@ function createPreview(page, language) {
 
     setTime: async (number, field, time) => {
       await preview.openTimeGrid(number, field);
-      await preview.press(
+      await preview.pressControl(
         t("schedule.hourOption", { value: time.slice(0, 2) }),
         "radio"
       );
-      await preview.press(
+      await preview.pressControl(
         t("schedule.minuteOption", { value: time.slice(3) }),
         "radio"
       );
@@ -85,7 +85,7 @@ function createPreview(page, language) {
 
     enterPin: async (pin) => {
       await preview.waitForEmptyPin();
-      for (const digit of pin) await preview.press(digit);
+      for (const digit of pin) await preview.pressControl(digit);
     },
     waitForEmptyPin: () =>
       page.getByLabel(t("pin.progress", { digitCount: 0 })).waitFor(),

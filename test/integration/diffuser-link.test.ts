@@ -121,7 +121,7 @@ describe.each(BEHAVIOR_MODELS)("%s", (model) => {
   test("short, malformed and unknown frames inside a dump change nothing", async () => {
     const { link, connect, diffusers } = await connectLink({ model });
     const expectedState = await link.readState();
-    const junkFrames = [
+    const invalidFrames = [
       [],
       [0x4a, 1],
       [0x4d],
@@ -132,7 +132,7 @@ describe.each(BEHAVIOR_MODELS)("%s", (model) => {
       [0x13],
       [0x8f],
     ];
-    diffusers[0].transformDump = (frames) => [...frames, ...junkFrames];
+    diffusers[0].transformDump = (frames) => [...frames, ...invalidFrames];
 
     await connect();
 

@@ -1,3 +1,5 @@
+import { expect } from "@playwright/test";
+import { PALETTES } from "../../src/constants/colors";
 import { test } from "../helpers/preview";
 import { DETAIL_AND_EDITOR_STATES } from "./states/detail-and-editor";
 import { LIST_AND_ADD_STATES } from "./states/list-and-add";
@@ -19,6 +21,9 @@ const VIEWPORTS = [
 ];
 const TRANSITION_MS = 350;
 
+const formatRgb = (hex) =>
+  `rgb(${[...Buffer.from(hex.slice(1), "hex")].join(", ")})`;
+
 for (const locale of ["en", "es"]) {
   test.describe(locale, () => {
     test.use({ locale, allowedError: RENDER_FAULT_MESSAGE });
@@ -31,6 +36,10 @@ for (const locale of ["en", "es"]) {
           await page.setViewportSize(viewport);
           for (const colorScheme of ["dark", "light"]) {
             await page.emulateMedia({ colorScheme });
+            await expect(page.locator("body")).toHaveCSS(
+              "background-color",
+              formatRgb(PALETTES[colorScheme].background)
+            );
             await page.waitForTimeout(TRANSITION_MS);
             await page.screenshot({
               path: `screenshots/${locale}-${colorScheme}-${viewport.width}/${name}.png`,

@@ -3,9 +3,9 @@ export const LIVING_ROOM = 0;
 export const HALLWAY = 1;
 
 export async function openAdd(preview, simulationChanges = {}) {
-  await preview.open("home");
+  await preview.openScenario("home");
   await preview.setSimulation(simulationChanges);
-  await preview.press(preview.t("list.add"));
+  await preview.pressControl(preview.t("list.add"));
 }
 
 export async function openNaming(preview) {
@@ -15,13 +15,13 @@ export async function openNaming(preview) {
 }
 
 export async function openDetail(preview, name = "Living room") {
-  await preview.open("home");
+  await preview.openScenario("home");
   await preview.openDetail(name);
 }
 
 export async function openFromDetail(preview, key, name?) {
   await openDetail(preview, name);
-  await preview.press(preview.t(key));
+  await preview.pressControl(preview.t(key));
 }
 
 export const openEditor = (preview, name?) =>
@@ -31,7 +31,7 @@ export async function failSave(preview) {
   await openEditor(preview);
   await preview.setTime(1, "start", "07:30");
   await preview.setFault(LIVING_ROOM, "dropMidWrite");
-  await preview.press(preview.t("common.save"));
+  await preview.pressControl(preview.t("common.save"));
   await preview.waitForText(preview.t("pending.notSaved"));
 }
 
@@ -58,17 +58,17 @@ export async function reloadWithItem(preview, key, value) {
 }
 
 export async function openSettings(preview, pin?) {
-  await preview.open(pin ? "pin-enabled" : "home");
+  await preview.openScenario(pin ? "pin-enabled" : "home");
   if (pin) await preview.enterPin(pin);
-  await preview.press(preview.t("settings.title"));
+  await preview.pressControl(preview.t("settings.title"));
 }
 
 export async function stopHotelRun(preview) {
-  await preview.open("hotel");
-  await preview.press(preview.t("list.allOff"));
+  await preview.openScenario("hotel");
+  await preview.pressControl(preview.t("list.allOff"));
   await preview.waitForText(preview.t("bulk.scanning"));
-  await preview.skipTime(20_000);
+  await preview.advanceTime(20_000);
   await preview.waitForText(preview.t("bulk.nearbyDone"));
-  await preview.press(preview.t("bulk.stop"));
+  await preview.pressControl(preview.t("bulk.stop"));
   await preview.waitForText(preview.t("bulk.moveCloser"));
 }

@@ -18,12 +18,15 @@ const STATUS_BY_STATE: Partial<Record<State, BluetoothStatus>> = {
   [State.Unsupported]: "unsupported",
 };
 
+const usesLocationPermission = () =>
+  Platform.OS === "android" && Platform.Version < 31;
+
 function listAndroidPermissions() {
   const { BLUETOOTH_SCAN, BLUETOOTH_CONNECT, ACCESS_FINE_LOCATION } =
     PermissionsAndroid.PERMISSIONS;
-  return Number(Platform.Version) >= 31 ?
-      [BLUETOOTH_SCAN, BLUETOOTH_CONNECT]
-    : [ACCESS_FINE_LOCATION];
+  return usesLocationPermission() ?
+      [ACCESS_FINE_LOCATION]
+    : [BLUETOOTH_SCAN, BLUETOOTH_CONNECT];
 }
 
 async function hasAndroidPermissions(): Promise<boolean> {
@@ -98,6 +101,7 @@ export function createBlePlxAccess(
 
   return {
     canRequestEnable: isAndroid,
+    usesLocationPermission: usesLocationPermission(),
     getStatus: () => readStatus(ADAPTER_TIMEOUT_MS),
 
     requestPermission: async () => {

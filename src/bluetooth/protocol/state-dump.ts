@@ -24,7 +24,7 @@ export type StateDump = {
   oilFrame: FrameOfType<"oil"> | undefined;
 };
 
-export type DumpParseResult =
+type DumpParseResult =
   | { status: "complete"; dump: StateDump }
   | { status: "incomplete" }
   | { status: "unsupportedModel"; modelText: string };

@@ -1,7 +1,11 @@
 import { useTranslation } from "react-i18next";
 import type { BluetoothStatus } from "@/bluetooth/bluetooth-access";
 import { useSystem } from "@/hooks/app/use-system";
-import { useBluetoothActions } from "@/hooks/bluetooth/use-bluetooth";
+import {
+  useBluetoothActions,
+  useBluetoothCapabilities,
+} from "@/hooks/bluetooth/use-bluetooth";
+import { joinParts } from "../format-text";
 import type { NoticeAction } from "../Notice";
 
 export type UnavailableStatus = Exclude<BluetoothStatus, "ready">;
@@ -10,8 +14,9 @@ export type UnavailableStatus = Exclude<BluetoothStatus, "ready">;
 export function useBluetoothPrompt(status: UnavailableStatus) {
   const { t } = useTranslation();
   const system = useSystem();
-  const { requestPermission, requestEnable, canRequestEnable } =
-    useBluetoothActions();
+  const { requestPermission, requestEnable } = useBluetoothActions();
+  const { canRequestEnable, usesLocationPermission } =
+    useBluetoothCapabilities();
   const onRequestPermission = () => void requestPermission();
 
   const actionsByStatus: Record<UnavailableStatus, NoticeAction[]> = {
@@ -30,12 +35,23 @@ export function useBluetoothPrompt(status: UnavailableStatus) {
     unsupported: [],
   };
 
+  const message =
+    status === "off" && !canRequestEnable ?
+      t("bluetooth.offInstructions")
+    : t(`bluetooth.${status}.message`);
+  const isPermissionMissing = status === "undetermined" || status === "denied";
+
   return {
     title: t(`bluetooth.${status}.title`),
-    message:
-      status === "off" && !canRequestEnable ?
-        t("bluetooth.offInstructions")
-      : t(`bluetooth.${status}.message`),
+    message: joinParts(
+      [
+        message,
+        isPermissionMissing &&
+          usesLocationPermission &&
+          t("bluetooth.locationPermissionNote"),
+      ],
+      " "
+    ),
     actions: actionsByStatus[status],
   };
 }

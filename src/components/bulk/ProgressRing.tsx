@@ -44,7 +44,6 @@ const styles = StyleSheet.create({
   container: {
     alignItems: "center",
     justifyContent: "center",
-    marginBottom: 6,
   },
   ring: { position: "absolute", transform: [{ rotate: "-90deg" }] },
 });

@@ -17,7 +17,7 @@ const ICONS: Record<ResultStatus, { icon: IconName; iconColor: ColorName }> = {
   failed: { icon: "close-circle", iconColor: "danger" },
   skipped: { icon: "ellipse-outline", iconColor: "textSecondary" },
   waiting: { icon: "ellipse-outline", iconColor: "textSecondary" },
-  active: { icon: "sync-circle", iconColor: "accentText" },
+  active: { icon: "sync", iconColor: "accentText" },
 };
 
 type Props = GroupPosition & {

@@ -16,13 +16,13 @@ type Props = { run: BulkRun; progress: BulkProgress | null };
 
 export function RunHeading({ run, progress }: Props) {
   const { t } = useTranslation();
-  const turn = progress && "diffuserId" in progress ? progress : null;
-  const name = useRecord(turn?.diffuserId ?? "")?.diffuser.name ?? "";
+  const step = progress && "diffuserId" in progress ? progress : null;
+  const name = useRecord(step?.diffuserId ?? "")?.diffuser.name ?? "";
 
   function getTexts(): { title: string; message?: string } {
-    if (turn)
+    if (step)
       return {
-        title: t(turn.isWriting ? "bulk.writing" : "bulk.connecting", { name }),
+        title: t(step.isWriting ? "bulk.writing" : "bulk.connecting", { name }),
         message: t("bulk.keepOpen"),
       };
     if (progress)
@@ -52,16 +52,16 @@ export function RunHeading({ run, progress }: Props) {
           />
         }
       />
-      {turn?.phase === "undiscovered" && (
+      {step?.phase === "undiscovered" && (
         <Notice
           tone="warning"
           icon="walk"
           title={
-            turn.discoveredCount > 0 ?
+            step.discoveredCount > 0 ?
               t("bulk.nearbyDone")
             : t("bulk.noneNearby")
           }
-          message={t("bulk.walkOn")}
+          message={t("bulk.stopHint")}
         />
       )}
     </>

@@ -27,7 +27,7 @@ export function formatRunReport(t: TFunction, run: BulkRun): string {
     [
       t("bulk.updated", {
         updatedCount: countOutcome(run, "updated"),
-        totalCount: run.results.length,
+        count: run.results.length,
       }),
       ...otherCounts,
     ],

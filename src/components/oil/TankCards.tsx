@@ -56,7 +56,7 @@ export function TankCards({ statuses }: { statuses: TankStatus[] }) {
         })}
       </View>
       {statuses.some((status) => status.isApproximate) && (
-        <HelpText>{t("oil.roughEstimate")}</HelpText>
+        <HelpText>{t("oil.approximateNote")}</HelpText>
       )}
     </>
   );
@@ -69,7 +69,9 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     paddingVertical: 14,
-    paddingRight: 4,
+    paddingLeft: 12,
+    paddingRight: 6,
+    gap: 10,
   },
   fill: { flex: 1 },
 });

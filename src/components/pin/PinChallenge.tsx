@@ -32,7 +32,7 @@ export function PinChallenge({ title, checkPin }: Props) {
       isDisabled={isLocked}
       errorText={
         isLocked ?
-          `${t("pin.locked")} ${t("pin.countdown", { countdown })}`
+          `${t("pin.locked")}\n${t("pin.countdown", { countdown })}`
         : getErrorText()
       }
       onComplete={async (pin) => {

@@ -35,14 +35,17 @@ export function CopyTargetRow({
   const isTankReplaced = resolveSlots(template.draft).some(
     (slot) => slot.tank > record.tankLevels.length
   );
-  const detail = joinParts([
+  const levelText = joinParts([
     formatModelName(record.diffuser.modelCode),
     t("schedule.intensityValue", {
       level: [...levels].join(", "),
       levelCount: getIntensitySteps(record).length,
     }),
-    isTankReplaced && t("copy.tankFallback"),
   ]);
+  const detail = joinParts(
+    [levelText, isTankReplaced && t("copy.tankFallback")],
+    "\n"
+  );
 
   return (
     <CheckboxRow

@@ -156,7 +156,8 @@ const styles = StyleSheet.create({
   tankColumn: { width: TANK_COLUMN_WIDTH, paddingLeft: 2 },
   buttonsColumn: { width: BUTTONS_COLUMN_WIDTH },
   panel: {
-    gap: 8,
+    gap: 10,
+    paddingTop: 4,
     paddingBottom: 14,
     marginBottom: 6,
     borderBottomWidth: StyleSheet.hairlineWidth,

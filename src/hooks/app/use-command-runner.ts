@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import type { FailureCode, Result } from "@/operations/result";
 import { useSystem } from "./use-system";
 
@@ -20,5 +20,6 @@ export function useCommandRunner() {
     return result.isSuccess;
   }
 
-  return { errorCode, runCommand, clearError: () => setErrorCode(null) };
+  const clearError = useCallback(() => setErrorCode(null), []);
+  return { errorCode, runCommand, clearError };
 }

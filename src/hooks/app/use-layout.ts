@@ -1,7 +1,7 @@
 import { useWindowDimensions } from "react-native";
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from "@/constants/layout";
 
-const COMPACT_WIDTH = 340;
+const COMPACT_WIDTH = 320;
 const SHORT_HEIGHT = 700;
 const LARGE_FONT_SCALE = 1.3;
 

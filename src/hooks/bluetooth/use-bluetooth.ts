@@ -6,9 +6,11 @@ export function useBluetoothStatus() {
 }
 
 export function useBluetoothActions() {
-  const { bluetoothStore, services } = useAppContext();
-  return {
-    ...useStore(bluetoothStore, (state) => state.actions),
-    canRequestEnable: services.bluetoothAccess.canRequestEnable,
-  };
+  return useStore(useAppContext().bluetoothStore, (state) => state.actions);
+}
+
+export function useBluetoothCapabilities() {
+  const { canRequestEnable, usesLocationPermission } =
+    useAppContext().services.bluetoothAccess;
+  return { canRequestEnable, usesLocationPermission };
 }

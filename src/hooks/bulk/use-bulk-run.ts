@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from "react";
 import { useStore } from "zustand";
 import { useAppContext } from "@/context/AppProvider";
 import { isRunResumable, type BulkOperation } from "@/domain/bulk-run";
-import { useNow } from "../app/use-lifecycle";
+import { useIsForeground, useNow } from "../app/use-lifecycle";
 import { useSystem } from "../app/use-system";
 import {
   useBluetoothActions,
@@ -41,7 +41,9 @@ export function useBulkRunStarter(
   const { actions, progress, isOpen } = useBulkRunState();
   const system = useSystem();
   const { refreshStatus } = useBluetoothActions();
-  const isBluetoothReady = useBluetoothStatus() === "ready";
+  // Android's permission and enable dialogs put the app in the background, where nothing may connect.
+  const isForeground = useIsForeground();
+  const canStart = useBluetoothStatus() === "ready" && isForeground;
 
   async function startPass(): Promise<void> {
     await (request && !isOpen ?
@@ -60,8 +62,8 @@ export function useBulkRunStarter(
     if (!isOpen) void startPass();
   });
   useEffect(() => {
-    if (isBluetoothReady) startOnce();
-  }, [isBluetoothReady]);
+    if (canStart) startOnce();
+  }, [canStart]);
 
   useEffect(() => actions.closeRun, [actions]);
 

@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
+import { useAppContext } from "@/context/AppProvider";
 import { useCommandRunner } from "../app/use-command-runner";
 import { useSystem } from "../app/use-system";
 import { useCommands, useIsCommandRunning } from "./use-commands";
@@ -6,8 +7,18 @@ import { useCommands, useIsCommandRunning } from "./use-commands";
 export function usePowerSwitch(id: string) {
   const commands = useCommands();
   const system = useSystem();
-  const { errorCode, runCommand } = useCommandRunner();
+  const { errorCode, runCommand, clearError } = useCommandRunner();
   const [requestedIsOn, setRequestedIsOn] = useState(true);
+
+  // A new connect reads the real power state, which makes an earlier failure obsolete.
+  const { bluetoothStore } = useAppContext();
+  useEffect(
+    () =>
+      bluetoothStore.subscribe(
+        ({ connection }) => connection?.status === "connecting" && clearError()
+      ),
+    [bluetoothStore, clearError]
+  );
 
   function switchPower(isOn: boolean): Promise<boolean> {
     system.playHaptic("tap");

@@ -9,7 +9,7 @@ import {
 } from "../steps";
 
 async function openWithMemory(preview, changes) {
-  await preview.open("home");
+  await preview.openScenario("home");
   await changeMemory(preview, changes);
   await preview.openDetail("Living room");
 }
@@ -46,13 +46,13 @@ export const DETAIL_AND_EDITOR_STATES = {
   "detail-low-and-empty": (preview) =>
     openWithMemory(preview, { remainingMl: [6, 0] }),
   "detail-connecting": async (preview) => {
-    await preview.open("home");
+    await preview.openScenario("home");
     await preview.setFault(LIVING_ROOM, "outOfRange");
     await preview.findRow("Living room").click();
   },
   "detail-out-of-range": async (preview) => {
     await DETAIL_AND_EDITOR_STATES["detail-connecting"](preview);
-    await preview.skipTime(11_000);
+    await preview.advanceTime(11_000);
     await preview.waitForText(preview.t("detail.outOfRangeHelp"));
   },
   "detail-bluetooth-off": async (preview) => {
@@ -62,12 +62,12 @@ export const DETAIL_AND_EDITOR_STATES = {
   "detail-switching": async (preview) => {
     await openDetail(preview);
     await preview.setFault(LIVING_ROOM, "slow");
-    await preview.press(preview.t("power.label"), "switch");
+    await preview.pressControl(preview.t("power.label"), "switch");
   },
   "detail-saved": async (preview) => {
     await openEditor(preview, "Bedroom");
-    await preview.press(preview.t("weekdays.long.sun"), "checkbox");
-    await preview.press(preview.t("common.save"));
+    await preview.pressControl(preview.t("weekdays.long.sun"), "checkbox");
+    await preview.pressControl(preview.t("common.save"));
     await preview.waitForText(preview.t("detail.scheduleSaved"));
   },
   "detail-unsaved-draft": async (preview) => {
@@ -76,7 +76,7 @@ export const DETAIL_AND_EDITOR_STATES = {
   },
   "detail-discard-draft": async (preview) => {
     await DETAIL_AND_EDITOR_STATES["detail-unsaved-draft"](preview);
-    await preview.press(preview.t("common.discard"));
+    await preview.pressControl(preview.t("common.discard"));
   },
   "detail-rename": (preview) => openFromDetail(preview, "detail.rename"),
   "detail-forget": (preview) => openFromDetail(preview, "detail.forget"),
@@ -93,7 +93,7 @@ export const DETAIL_AND_EDITOR_STATES = {
   "editor-five-slots": async (preview) => {
     await openEditor(preview);
     for (let count = 0; count < 3; count += 1)
-      await preview.press(preview.t("schedule.addSlot"));
+      await preview.pressControl(preview.t("schedule.addSlot"));
   },
   "editor-overlap": async (preview) => {
     await openEditor(preview);
@@ -105,8 +105,10 @@ export const DETAIL_AND_EDITOR_STATES = {
   },
   "editor-slot-overrides": async (preview) => {
     await openEditor(preview);
-    await preview.press(preview.t("schedule.slotOptions", { number: 2 }));
-    await preview.press(
+    await preview.pressControl(
+      preview.t("schedule.slotOptions", { number: 2 })
+    );
+    await preview.pressControl(
       `${preview.t("schedule.slotName", { number: 2 })}, ${preview.t("weekdays.long.sat")}`,
       "checkbox"
     );
@@ -114,19 +116,19 @@ export const DETAIL_AND_EDITOR_STATES = {
   "editor-no-weekday": async (preview) => {
     await openEditor(preview);
     for (const key of ["mon", "tue", "wed", "thu", "fri"])
-      await preview.press(preview.t(`weekdays.long.${key}`), "checkbox");
+      await preview.pressControl(preview.t(`weekdays.long.${key}`), "checkbox");
   },
   "editor-saving": async (preview) => {
     await openEditor(preview);
     await preview.setFault(LIVING_ROOM, "slow");
-    await preview.press(preview.t("common.save"));
+    await preview.pressControl(preview.t("common.save"));
   },
   "editor-not-saved": failSave,
   "editor-changed-elsewhere": async (preview) => {
     await failSave(preview);
     await preview.setFault(LIVING_ROOM, "none");
     await changeMemory(preview, { slotFrames: OVERNIGHT_CUSTOM_TIMING });
-    await preview.press(preview.t("common.retry"));
+    await preview.pressControl(preview.t("common.retry"));
     await preview.waitForText(preview.t("pending.conflictTitle"));
   },
   "editor-discard": async (preview) => {

@@ -10,22 +10,22 @@ import {
 } from "../steps";
 
 export const LIST_AND_ADD_STATES = {
-  "list-empty": (preview) => preview.open("empty"),
+  "list-empty": (preview) => preview.openScenario("empty"),
   "list-populated": async (preview) => {
-    await preview.open("home");
+    await preview.openScenario("home");
     await preview.setFault(HALLWAY, "outOfRange");
     await preview.page.reload();
     await preview.waitForText(preview.t("range.inRange"));
-    await preview.skipTime(11_000);
+    await preview.advanceTime(11_000);
   },
   "list-checking-range": async (preview) => {
-    await preview.open("home");
+    await preview.openScenario("home");
     await preview.setSimulation({ floorInRange: 9 });
     await preview.page.reload();
     await preview.waitForText(preview.t("range.checking"));
   },
   "list-hotel-low-oil": async (preview) => {
-    await preview.open("hotel");
+    await preview.openScenario("hotel");
     await preview.waitForText(preview.t("range.inRange"));
   },
   "list-unsaved-draft": async (preview) => {
@@ -34,20 +34,20 @@ export const LIST_AND_ADD_STATES = {
     await goBack(preview);
   },
   "list-bluetooth-off": async (preview) => {
-    await preview.open("home");
+    await preview.openScenario("home");
     await preview.setSimulation({ isBluetoothOn: false });
   },
   "list-no-search-result": async (preview) => {
-    await preview.open("hotel");
+    await preview.openScenario("hotel");
     await preview.page.getByRole("searchbox").fill("Rooftop");
   },
   "list-unreadable-record": async (preview) => {
-    await preview.open("home");
+    await preview.openScenario("home");
     await reloadWithItem(preview, "dev-app/diffuser/damaged/1", "{");
     await preview.waitForText(preview.t("list.unreadableMessage"));
   },
   "list-load-failure": async (preview) => {
-    await preview.open("home");
+    await preview.openScenario("home");
     await preview.page.addInitScript(() =>
       Object.assign(Storage.prototype, { key: null })
     );
@@ -55,7 +55,7 @@ export const LIST_AND_ADD_STATES = {
     await preview.waitForText(preview.t("list.loadFailedTitle"));
   },
   "list-save-failure": async (preview) => {
-    await preview.open("home");
+    await preview.openScenario("home");
     await changeMemory(preview, { remainingMl: [4, 400] });
     await preview.page.evaluate(
       () =>
@@ -67,19 +67,19 @@ export const LIST_AND_ADD_STATES = {
   },
   "list-add-another": async (preview) => {
     await openNaming(preview);
-    await preview.type(
+    await preview.typeText(
       preview.t("naming.name"),
       "The long gallery by the winter garden"
     );
-    await preview.press(preview.t("common.save"));
+    await preview.pressControl(preview.t("common.save"));
     await preview.waitForText(preview.t("list.addAnother"));
   },
   "list-continue-run": async (preview) => {
     await stopHotelRun(preview);
-    await preview.press(preview.t("common.done"));
+    await preview.pressControl(preview.t("common.done"));
   },
   "list-old-clock": async (preview) => {
-    await preview.open("home");
+    await preview.openScenario("home");
     await preview.page.clock.setSystemTime(
       new Date("2026-10-26T10:00:00+01:00")
     );
@@ -93,9 +93,9 @@ export const LIST_AND_ADD_STATES = {
   "add-no-hardware": (preview) =>
     openAdd(preview, { isBluetoothSupported: false }),
   "add-location-off": async (preview) => {
-    await preview.open("empty");
+    await preview.openScenario("empty");
     await preview.setSimulation({ permission: "granted", isLocationOn: false });
-    await preview.press(preview.t("list.add"));
+    await preview.pressControl(preview.t("list.add"));
   },
   "add-scanning": async (preview) => {
     await openAdd(preview);
@@ -103,14 +103,14 @@ export const LIST_AND_ADD_STATES = {
   },
   "add-results": async (preview) => {
     await openAdd(preview);
-    await preview.skipTime(11_000);
+    await preview.advanceTime(11_000);
     await preview.waitForText(preview.t("add.choose"));
   },
   "add-none-found": async (preview) => {
-    await preview.open("empty");
+    await preview.openScenario("empty");
     await preview.setSimulation({ permission: "granted", floorInRange: 9 });
-    await preview.press(preview.t("list.add"));
-    await preview.skipTime(11_000);
+    await preview.pressControl(preview.t("list.add"));
+    await preview.advanceTime(11_000);
     await preview.waitForText(preview.t("add.noneFound"));
   },
   "add-connecting": async (preview) => {
@@ -120,7 +120,7 @@ export const LIST_AND_ADD_STATES = {
   },
   "add-connect-failed": async (preview) => {
     await LIST_AND_ADD_STATES["add-connecting"](preview);
-    await preview.skipTime(11_000);
+    await preview.advanceTime(11_000);
     await preview.waitForText(preview.t("add.connectFailed"));
   },
   "add-login-code": async (preview) => {
@@ -136,6 +136,6 @@ export const LIST_AND_ADD_STATES = {
   "add-naming": openNaming,
   "add-name-error": async (preview) => {
     await openNaming(preview);
-    await preview.press(preview.t("common.save"));
+    await preview.pressControl(preview.t("common.save"));
   },
 };

@@ -8,9 +8,9 @@ import {
 
 async function submitRefill(preview, fault) {
   await openFromDetail(preview, "detail.refill");
-  await preview.press(preview.t("oil.full"), "radio");
+  await preview.pressControl(preview.t("oil.full"), "radio");
   await preview.setFault(LIVING_ROOM, fault);
-  await preview.press(preview.t("refill.save"));
+  await preview.pressControl(preview.t("refill.save"));
 }
 
 export const OPERATION_STATES = {
@@ -19,9 +19,9 @@ export const OPERATION_STATES = {
     openFromDetail(preview, "detail.refill", "Bedroom"),
   "refill-size-and-rate": async (preview) => {
     await openFromDetail(preview, "detail.refill", "Hallway");
-    await preview.type(preview.t("refill.capacity"), "250");
-    await preview.type(preview.t("refill.rate"), "500");
-    await preview.press(preview.t("refill.save"));
+    await preview.typeText(preview.t("refill.capacity"), "250");
+    await preview.typeText(preview.t("refill.rate"), "500");
+    await preview.pressControl(preview.t("refill.save"));
   },
   "refill-saving": (preview) => submitRefill(preview, "slow"),
   "refill-not-saved": async (preview) => {
@@ -29,24 +29,24 @@ export const OPERATION_STATES = {
     await preview.waitForText(preview.t("refill.notSaved"));
   },
   "refill-list": async (preview) => {
-    await preview.open("hotel");
-    await preview.press(preview.t("refillList.open"));
+    await preview.openScenario("hotel");
+    await preview.pressControl(preview.t("refillList.open"));
     const buttons = preview.page.getByRole("button", {
       name: preview.t("refillList.markFilled", { name: "" }),
     });
-    await buttons.nth(1).click();
+    await buttons.nth(3).click();
     await buttons.nth(0).click();
-    await preview.skipTime(25_000);
+    await preview.advanceTime(25_000);
   },
   "copy-selection": async (preview) => {
     await openFromDetail(preview, "detail.copySchedule");
-    await preview.press(
+    await preview.pressControl(
       preview.t("copy.selectSpace", { name: "Downstairs" }),
       "checkbox"
     );
   },
   "copy-invalid": async (preview) => {
-    await preview.open("home");
+    await preview.openScenario("home");
     const createFrame = (tank, index) => [
       0x4a,
       tank,
@@ -73,36 +73,36 @@ export const OPERATION_STATES = {
       ),
     });
     await preview.openDetail("Living room");
-    await preview.press(preview.t("detail.copySchedule"));
+    await preview.pressControl(preview.t("detail.copySchedule"));
   },
   "bulk-running": async (preview) => {
-    await preview.open("home");
+    await preview.openScenario("home");
     await preview.setFault(HALLWAY, "slow");
-    await preview.press(preview.t("list.allOff"));
+    await preview.pressControl(preview.t("list.allOff"));
     await preview.waitForText(
       preview.t("bulk.connecting", { name: "Hallway" })
     );
   },
   "bulk-nearby-done": async (preview) => {
-    await preview.open("home");
+    await preview.openScenario("home");
     await preview.setFault(HALLWAY, "outOfRange");
-    await preview.press(preview.t("list.allOff"));
+    await preview.pressControl(preview.t("list.allOff"));
     await preview.waitForText(preview.t("bulk.nearbyDone"));
   },
   "bulk-partial": async (preview) => {
     await OPERATION_STATES["bulk-nearby-done"](preview);
-    await preview.skipTime(11_000);
+    await preview.advanceTime(11_000);
     await preview.waitForText(preview.t("bulk.moveCloser"));
   },
   "bulk-all-updated": async (preview) => {
-    await preview.open("home");
-    await preview.press(preview.t("list.allOn"));
+    await preview.openScenario("home");
+    await preview.pressControl(preview.t("list.allOn"));
     await preview.waitForText(preview.t("bulk.allDone"));
   },
   "bulk-stopped": stopHotelRun,
   "bulk-bluetooth-off": async (preview) => {
-    await preview.open("home");
+    await preview.openScenario("home");
     await preview.setSimulation({ isBluetoothOn: false });
-    await preview.press(preview.t("list.allOff"));
+    await preview.pressControl(preview.t("list.allOff"));
   },
 };

@@ -112,13 +112,11 @@ function generateValidDraft(modelCode) {
         .sort((first, second) => first - second)
         .map((step) => formatTimeOfDay(step * 5));
       return buildDraft(
-        times
-          .slice(1)
-          .map((end, index) => ({
-            start: times[index],
-            end,
-            ...slotFields[index],
-          }))
+        times.slice(1).map((end, index) => ({
+          start: times[index],
+          end,
+          ...slotFields[index],
+        }))
       );
     }
   );
