@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { BluetoothPrompt } from "@/components/bluetooth/BluetoothPrompt";
+import { BluetoothStarting } from "@/components/bluetooth/BluetoothStarting";
 import { InspectionStatus } from "@/components/bluetooth/InspectionStatus";
 import { ScanResults } from "@/components/bluetooth/ScanResults";
 import { Button } from "@/components/Button";
@@ -70,14 +71,7 @@ export function AddDiffuserScreen(props: ScreenProps<"AddDiffuser">) {
     );
   }
   if (status === null) {
-    return (
-      <Screen>
-        <Hero
-          illustration={<IconRings icon="bluetooth" isPulsing />}
-          title={t("add.starting")}
-        />
-      </Screen>
-    );
+    return <BluetoothStarting />;
   }
   return status === "ready" ?
       <Discovery {...props} />

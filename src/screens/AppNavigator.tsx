@@ -9,6 +9,7 @@ import {
   type NativeStackNavigationOptions,
 } from "@react-navigation/native-stack";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { PALETTES, type ColorScheme } from "@/constants/colors";
 import { TEXT_VARIANTS } from "@/constants/typography";
 import { useTheme } from "@/hooks/app/use-theme";
@@ -59,7 +60,8 @@ export function AppNavigator() {
 
   const screenOptions: NativeStackNavigationOptions = {
     headerShadowVisible: false,
-    headerTitleAlign: "center",
+    // On Android a centred title is not native and does not truncate beside the back button.
+    headerTitleAlign: Platform.OS === "android" ? "left" : "center",
     headerTintColor: colors.accentText,
     headerTitleStyle: {
       fontFamily: TEXT_VARIANTS.strong.fontFamily,

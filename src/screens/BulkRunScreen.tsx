@@ -2,6 +2,7 @@ import { useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { BluetoothNotice } from "@/components/bluetooth/BluetoothNotice";
 import { BluetoothPrompt } from "@/components/bluetooth/BluetoothPrompt";
+import { BluetoothStarting } from "@/components/bluetooth/BluetoothStarting";
 import { formatRunTitle } from "@/components/bulk/format-bulk-run";
 import { ResultList } from "@/components/bulk/ResultList";
 import { RunHeading } from "@/components/bulk/RunHeading";
@@ -80,14 +81,7 @@ export function BulkRunScreen({ navigation, route }: ScreenProps<"BulkRun">) {
 
   // Until it is open, the store may still hold the previous run.
   if (!isOpen || !run) {
-    return (
-      <Screen>
-        <Hero
-          illustration={<IconRings icon="bluetooth" isPulsing />}
-          title={t("add.starting")}
-        />
-      </Screen>
-    );
+    return <BluetoothStarting />;
   }
 
   return (

@@ -14,7 +14,7 @@ import { Screen, ScreenFrame, SCROLL_PROPS } from "@/components/Screen";
 import { CARD_GAP } from "@/constants/layout";
 import { createScheduleTemplate } from "@/domain/schedule-copy";
 import { validateDraft } from "@/domain/schedule-validation";
-import { useRecordCount, useSpaces } from "@/hooks/diffusers/use-records";
+import { useSpaces } from "@/hooks/diffusers/use-records";
 import type { ScreenProps } from "./routes";
 import { withRecord, type RecordProps } from "./with-record";
 
@@ -25,7 +25,6 @@ function CopySchedule({
   const { t } = useTranslation();
   const sourceId = record.diffuser.id;
   const template = useMemo(() => createScheduleTemplate(record), [record]);
-  const diffuserCount = useRecordCount();
   const [query, setQuery] = useState("");
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const sections = useSpaces(query)
@@ -108,7 +107,6 @@ function CopySchedule({
             </Card>
             <HelpText>{t("copy.help")}</HelpText>
             <DiffuserSearch
-              diffuserCount={diffuserCount}
               query={query}
               hasResults={sections.length > 0}
               onChange={setQuery}

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { MIN_TARGET_SIZE } from "@/constants/layout";
+import { useRecordCount } from "@/hooks/diffusers/use-records";
 import { Hero } from "../Hero";
 import { Icon } from "../Icon";
 import { IconButton } from "../IconButton";
@@ -9,20 +10,15 @@ import { ThemedTextInput } from "../ThemedTextInput";
 const MAX_COUNT_WITHOUT_SEARCH = 8;
 
 type Props = {
-  diffuserCount: number;
   query: string;
   hasResults: boolean;
   onChange: (query: string) => void;
 };
 
 /** Renders nothing for a list that is short enough to scan by eye. */
-export function DiffuserSearch({
-  diffuserCount,
-  query,
-  hasResults,
-  onChange,
-}: Props) {
+export function DiffuserSearch({ query, hasResults, onChange }: Props) {
   const { t } = useTranslation();
+  const diffuserCount = useRecordCount();
   if (diffuserCount <= MAX_COUNT_WITHOUT_SEARCH && query === "") return null;
 
   return (

@@ -11,6 +11,10 @@ import { useAllTanks } from "@/hooks/oil/use-all-tanks";
 import { BluetoothNotice } from "../bluetooth/BluetoothNotice";
 import { formatRunReport, formatRunTitle } from "../bulk/format-bulk-run";
 import { Notice } from "../Notice";
+import {
+  UnreadableRecordsNotice,
+  UnsavedRecordsNotice,
+} from "./StorageNotices";
 
 type Props = {
   onAddAnother: (spaceLabel: string | null) => void;
@@ -37,6 +41,8 @@ export function ListNotices({
 
   return (
     <>
+      <UnsavedRecordsNotice />
+      <UnreadableRecordsNotice />
       <BluetoothNotice />
       {lastAdded && (
         <Notice
