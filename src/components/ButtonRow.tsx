@@ -23,5 +23,5 @@ export function ButtonRow({ buttons }: { buttons: ButtonProps[] }) {
 const styles = StyleSheet.create({
   stack: { gap: CARD_GAP },
   row: { flexDirection: "row" },
-  equalWidth: { flex: 1, paddingHorizontal: 10 },
+  equalWidth: { flex: 1, paddingHorizontal: 4 },
 });

@@ -129,6 +129,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     minWidth: MIN_TARGET_SIZE,
     maxWidth: "100%",
+    paddingVertical: 8,
     flexDirection: "row",
     alignItems: "center",
     gap: 2,

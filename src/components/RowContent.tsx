@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { ColorName } from "@/constants/colors";
 import type { TextVariant } from "@/constants/typography";
+import { useLayout } from "@/hooks/app/use-layout";
 import { Icon, type IconName } from "./Icon";
 import { ThemedText } from "./ThemedText";
 
@@ -27,6 +28,17 @@ export function RowContent({
   trailingText,
   children,
 }: Props) {
+  const { isLargeText } = useLayout();
+  const trailingElement = trailingText !== undefined && (
+    <ThemedText
+      variant="caption"
+      color="textSecondary"
+      style={!isLargeText && styles.trailingText}
+    >
+      {trailingText}
+    </ThemedText>
+  );
+
   return (
     <View style={styles.row}>
       {icon && <Icon name={icon} color={iconColor ?? color} />}
@@ -39,16 +51,9 @@ export function RowContent({
             {detail}
           </ThemedText>
         )}
+        {isLargeText && trailingElement}
       </View>
-      {trailingText !== undefined && (
-        <ThemedText
-          variant="caption"
-          color="textSecondary"
-          style={styles.trailingText}
-        >
-          {trailingText}
-        </ThemedText>
-      )}
+      {!isLargeText && trailingElement}
       {children}
     </View>
   );

@@ -149,12 +149,18 @@ const STEPS = array(
 function trackReports(environment, app, reports) {
   app.stores.recordStore.subscribe(({ records }, previous) => {
     environment.ids.forEach((id, index) => {
-      const syncedAt = records[id]?.schedule.syncedAt;
+      const [current, earlier] = [records[id], previous.records[id]];
+      if (!current) return;
+      const isNewRead =
+        current.schedule.syncedAt !== earlier?.schedule.syncedAt;
+      const report = reports.get(id) ?? {};
+      if (isNewRead) report.times = environment.listDiffuserTimes(index).sort();
       if (
-        syncedAt !== undefined &&
-        syncedAt !== previous.records[id]?.schedule.syncedAt
+        isNewRead ||
+        current.diffuser.lastPower !== earlier?.diffuser.lastPower
       )
-        reports.set(id, environment.listDiffuserTimes(index).sort());
+        report.power = environment.isDiffuserOn(index) ? "on" : "off";
+      reports.set(id, report);
     });
   });
 }
@@ -254,10 +260,21 @@ test("the confirmed schedule equals what the diffuser last reported", () =>
     for (const { diffuser, schedule } of Object.values(
       app.stores.recordStore.getState().records
     )) {
-      if (reports.has(diffuser.id))
+      const times = reports.get(diffuser.id)?.times;
+      if (times)
         expect(
           schedule.slots.map(({ start, end }) => `${start}-${end}`)
-        ).toEqual(reports.get(diffuser.id));
+        ).toEqual(times);
+    }
+  }));
+
+test("the power is what the diffuser last reported, or unknown", () =>
+  assertProperty(5, ({ app, reports }) => {
+    for (const { diffuser } of Object.values(
+      app.stores.recordStore.getState().records
+    )) {
+      const power = reports.get(diffuser.id)?.power;
+      if (power) expect([power, "unknown"]).toContain(diffuser.lastPower);
     }
   }));
 

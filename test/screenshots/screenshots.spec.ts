@@ -26,20 +26,25 @@ const formatRgb = (hex) =>
 
 for (const locale of ["en", "es"]) {
   test.describe(locale, () => {
-    test.use({ locale, allowedError: RENDER_FAULT_MESSAGE });
+    test.use({
+      locale,
+      colorScheme: "dark",
+      allowedError: RENDER_FAULT_MESSAGE,
+    });
 
     for (const [name, reachState] of Object.entries(STATES)) {
       test(`${name} renders without an error`, async ({ preview, page }) => {
         await reachState(preview);
 
-        for (const viewport of VIEWPORTS) {
-          await page.setViewportSize(viewport);
-          for (const colorScheme of ["dark", "light"]) {
-            await page.emulateMedia({ colorScheme });
-            await expect(page.locator("body")).toHaveCSS(
-              "background-color",
-              formatRgb(PALETTES[colorScheme].background)
-            );
+        // The theme changes once, on an idle page: Chromium drops a change that coincides with a render.
+        for (const colorScheme of ["dark", "light"]) {
+          await page.emulateMedia({ colorScheme });
+          await expect(page.locator("body")).toHaveCSS(
+            "background-color",
+            formatRgb(PALETTES[colorScheme].background)
+          );
+          for (const viewport of VIEWPORTS) {
+            await page.setViewportSize(viewport);
             await page.waitForTimeout(TRANSITION_MS);
             await page.screenshot({
               path: `screenshots/${locale}-${colorScheme}-${viewport.width}/${name}.png`,

@@ -48,5 +48,5 @@ test("plurals work without Intl.PluralRules, which Hermes lacks", () => {
   const texts = [1, 2].map((count) => t("oil.daysLeft", { count }));
   replacement.restore();
 
-  expect(texts).toEqual(["Queda 1 día", "Quedan 2 días"]);
+  expect(texts).toEqual(["Queda 1 día", "Quedan 2\u00a0días"]);
 });
