@@ -3,6 +3,7 @@ import {
   type DiffuserState,
   type LinkHints,
 } from "@/domain/diffuser";
+import { convertPercentToWholeMl } from "@/domain/oil";
 import type { Slot } from "@/domain/schedule";
 import { createCancellationScope } from "./cancellation-scope";
 import type { DiffuserConnection, Snapshot } from "./diffuser-connection";
@@ -106,21 +107,20 @@ export function createDiffuserSession(
 
     setOilLevel: async (levels: OilLevel[]): Promise<void> => {
       const { oilFrame } = await getSnapshot();
-      const remainders = levels.map(({ tank, oilPercent }) => ({
-        tank,
-        remainingMl: Math.round(
-          ((oilFrame?.tanks[tank - 1]?.capacityMl ?? 0) * oilPercent) / 100
-        ),
-      }));
-      if (
-        !oilFrame ||
-        levels.some(({ tank }) => !oilFrame.tanks[tank - 1]?.capacityMl)
-      ) {
-        throw new DiffuserError(
-          "refused",
-          `id=${id} reported no capacity for a tank in [${levels.map(({ tank }) => tank).join()}]`
-        );
-      }
+      if (!oilFrame)
+        throw new DiffuserError("refused", `id=${id} reported no oil frame`);
+      const remainders = levels.map(({ tank, oilPercent }) => {
+        const capacityMl = oilFrame.tanks[tank - 1]?.capacityMl;
+        if (!capacityMl)
+          throw new DiffuserError(
+            "refused",
+            `id=${id} reported no capacity for tank=${tank}`
+          );
+        return {
+          tank,
+          remainingMl: convertPercentToWholeMl(oilPercent, capacityMl),
+        };
+      });
       snapshot = null;
       await connection.sendCommands([encodeOil(oilFrame.bytes, remainders)]);
     },

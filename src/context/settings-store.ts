@@ -16,13 +16,13 @@ type SettingsState = {
 export function createSettingsStore({ keyValueStore, system }: Services) {
   const repository = createSettingsRepository(keyValueStore);
   const defaults = createDefaultSettings(system.getLanguageCodes());
-  let sessionChanges: Partial<Settings> = {};
+  let changesSinceLaunch: Partial<Settings> = {};
 
   /** Merges into the stored value, so that a failed load is never saved back as the defaults. */
   async function saveChanges(): Promise<Settings> {
     const settings = {
       ...((await repository.loadRecord()) ?? defaults),
-      ...sessionChanges,
+      ...changesSinceLaunch,
     };
     await repository.saveRecord(settings);
     return settings;
@@ -37,7 +37,7 @@ export function createSettingsStore({ keyValueStore, system }: Services) {
         if (result.isSuccess && result.value) set({ settings: result.value });
       },
       updateSettings: async (changes) => {
-        sessionChanges = { ...sessionChanges, ...changes };
+        changesSinceLaunch = { ...changesSinceLaunch, ...changes };
         set({ settings: { ...get().settings, ...changes } });
         set({ hasSaveFailed: !(await captureResult(saveChanges())).isSuccess });
       },

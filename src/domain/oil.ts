@@ -42,3 +42,11 @@ export function calculateRemainingDays(
   if (dailyConsumptionMl <= 0) return null;
   return Math.floor(remainingMl / dailyConsumptionMl + ROUNDING_TOLERANCE_DAYS);
 }
+
+/** A diffuser stores its level in whole millilitres. */
+export function convertPercentToWholeMl(
+  oilPercent: number,
+  capacityMl: number
+): number {
+  return Math.round((capacityMl * oilPercent) / 100);
+}

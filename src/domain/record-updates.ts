@@ -161,6 +161,14 @@ export function applyDiffuserState(
   });
 }
 
+export function hasRefillValue({
+  oilPercent,
+  capacityMl,
+  mlPerWorkHour,
+}: TankRefill): boolean {
+  return (oilPercent ?? capacityMl ?? mlPerWorkHour) !== undefined;
+}
+
 export function applyRefills(
   record: DiffuserRecord,
   refills: TankRefill[],

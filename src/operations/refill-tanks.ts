@@ -2,7 +2,12 @@ import { DiffuserError } from "@/bluetooth/diffuser-error";
 import type { OilLevel } from "@/bluetooth/diffuser-link";
 import type { DiffuserState } from "@/domain/diffuser";
 import { getTankProfile } from "@/domain/effective-profile";
-import { applyRefills, type TankRefill } from "@/domain/record-updates";
+import { convertPercentToWholeMl } from "@/domain/oil";
+import {
+  applyRefills,
+  hasRefillValue,
+  type TankRefill,
+} from "@/domain/record-updates";
 import type { OperationContext } from "./operation-context";
 import { readAndStoreState, requireRecord } from "./record-access";
 
@@ -16,7 +21,7 @@ function isLevelConfirmed(
   const oil = state.tanks.find((reading) => reading.tank === tank)?.oil;
   if (!oil) return false;
   const deficitMl =
-    Math.round((oil.capacityMl * oilPercent) / 100) - oil.remainingMl;
+    convertPercentToWholeMl(oilPercent, oil.capacityMl) - oil.remainingMl;
   return deficitMl >= 0 && deficitMl <= COUNTDOWN_TOLERANCE_ML;
 }
 
@@ -49,10 +54,7 @@ export async function refillTanks(
     .map((refill) =>
       isTracked(refill.tank) ? { ...refill, oilPercent: undefined } : refill
     )
-    .filter(
-      ({ oilPercent, capacityMl, mlPerWorkHour }) =>
-        (oilPercent ?? capacityMl ?? mlPerWorkHour) !== undefined
-    );
+    .filter(hasRefillValue);
   if (localRefills.length > 0)
     await records.saveEdit(id, (current) =>
       applyRefills(current, localRefills, Date.now())

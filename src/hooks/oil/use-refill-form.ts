@@ -1,6 +1,10 @@
 import { useState } from "react";
 import type { DiffuserRecord } from "@/domain/diffuser";
-import { applyRefills, type TankRefill } from "@/domain/record-updates";
+import {
+  applyRefills,
+  hasRefillValue,
+  type TankRefill,
+} from "@/domain/record-updates";
 import { listTankStatuses } from "@/domain/tank-status";
 import {
   CAPACITY_RANGE_ML,
@@ -42,10 +46,7 @@ export function useRefillForm(record: DiffuserRecord) {
       capacityMl: capacity?.value,
       mlPerWorkHour: rate?.value,
     }))
-    .filter(
-      ({ oilPercent, capacityMl, mlPerWorkHour }) =>
-        (oilPercent ?? capacityMl ?? mlPerWorkHour) !== undefined
-    );
+    .filter(hasRefillValue);
   const invalidTank = entries.find(
     ({ capacity, rate }) => capacity?.error ?? rate?.error
   )?.tank;
