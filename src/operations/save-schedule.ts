@@ -77,8 +77,15 @@ export async function restoreBaseSchedule(
   id: string
 ): Promise<void> {
   const { records, connections } = context;
-  const baseSlots = getBaseSlots(requireRecord(records, id));
+  const { pendingSchedule } = requireRecord(records, id);
+  if (!pendingSchedule) return;
+  const { draft, baseSlots } = pendingSchedule;
+
   await connections.runConnected(id, async () => {
+    // The connect's read clears a draft that did arrive, and with it the only copy of `baseSlots`.
+    await records.saveEdit(id, (record) =>
+      stagePendingSchedule(record, draft, baseSlots)
+    );
     assertNoForeignSlots(context, id);
     await writeAndConfirmSlots(context, id, baseSlots);
     await records.saveEdit(id, clearPendingSchedule);
