@@ -16,7 +16,7 @@ import {
   runBulkOperation,
   type BulkProgress,
 } from "@/operations/run-bulk-operation";
-import { stageScheduleCopy } from "@/operations/save-schedule";
+import { stageScheduleCopies } from "@/operations/save-schedule";
 import type { Services } from "./services";
 
 type BulkRunState = {
@@ -147,8 +147,11 @@ export function createBulkRunStore(
           startPass(async () => {
             // Staged for all first, so that a diffuser that is never reached keeps the copy as pending.
             if (operation.type === "copySchedule") {
-              for (const id of diffuserIds)
-                await stageScheduleCopy(context, id, operation.template);
+              await stageScheduleCopies(
+                context,
+                diffuserIds,
+                operation.template
+              );
             }
             await saveRun(
               createBulkRun(diffuserIds, operation, spaceLabel, Date.now())

@@ -26,25 +26,39 @@ type RecordState = {
 
 export type RecordStoreApi = ReturnType<typeof createRecordStore>;
 
+function mapRecordsById(records: DiffuserRecord[]): ById<DiffuserRecord> {
+  return Object.fromEntries(
+    records.map((record) => [record.diffuser.id, record])
+  );
+}
+
 export function createRecordStore(repository: DiffuserRepository) {
   // Each update must see the result of the one before it.
   const enqueueTask = createTaskQueue();
 
   return createStore<RecordState>()((set, get) => {
-    function publishRecord(record: DiffuserRecord, isSaved: boolean): void {
-      const { id } = record.diffuser;
-      const otherUnsavedIds = get().unsavedIds.filter(
-        (unsavedId) => unsavedId !== id
-      );
+    function publishRecords(records: DiffuserRecord[], isSaved: boolean): void {
+      const recordsById = mapRecordsById(records);
+      const otherUnsavedIds = get().unsavedIds.filter((id) => !recordsById[id]);
       set({
-        records: { ...get().records, [id]: record },
-        unsavedIds: isSaved ? otherUnsavedIds : [...otherUnsavedIds, id],
+        records: { ...get().records, ...recordsById },
+        unsavedIds:
+          isSaved ? otherUnsavedIds : (
+            [...otherUnsavedIds, ...Object.keys(recordsById)]
+          ),
       });
     }
 
-    async function saveAndPublish(record: DiffuserRecord): Promise<void> {
-      await repository.saveRecord(record);
-      publishRecord(record, true);
+    async function saveAndPublish(records: DiffuserRecord[]): Promise<void> {
+      const savedRecords: DiffuserRecord[] = [];
+      try {
+        for (const record of records) {
+          await repository.saveRecord(record);
+          savedRecords.push(record);
+        }
+      } finally {
+        if (savedRecords.length > 0) publishRecords(savedRecords, true);
+      }
     }
 
     const actions: RecordState["actions"] = {
@@ -58,9 +72,7 @@ export function createRecordStore(repository: DiffuserRepository) {
           set({
             loadStatus: "loaded",
             unreadableCount,
-            records: Object.fromEntries(
-              records.map((record) => [record.diffuser.id, record])
-            ),
+            records: mapRecordsById(records),
           });
         }),
 
@@ -72,15 +84,18 @@ export function createRecordStore(repository: DiffuserRepository) {
               "limitReached",
               `recordCount=${recordCount} is the maximum`
             );
-          await saveAndPublish(record);
+          await saveAndPublish([record]);
           set({ lastAddedId: record.diffuser.id });
         }),
 
-      saveEdit: (id, update) =>
-        enqueueTask(async () => {
-          const record = get().records[id];
-          if (record) await saveAndPublish(update(record));
-        }),
+      saveEdit: (id, update) => actions.saveEdits([id], update),
+
+      saveEdits: (ids, update) =>
+        enqueueTask(() =>
+          saveAndPublish(
+            ids.flatMap((id) => get().records[id] ?? []).map(update)
+          )
+        ),
 
       saveReading: (id, update) =>
         enqueueTask(async () => {
@@ -90,7 +105,7 @@ export function createRecordStore(repository: DiffuserRepository) {
           const result = await captureResult(
             repository.saveRecord(updatedRecord)
           );
-          publishRecord(updatedRecord, result.isSuccess);
+          publishRecords([updatedRecord], result.isSuccess);
         }),
 
       removeRecord: (id) =>

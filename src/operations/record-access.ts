@@ -5,11 +5,13 @@ import { applyDiffuserState } from "@/domain/record-updates";
 
 export type RecordUpdate = (record: DiffuserRecord) => DiffuserRecord;
 
-/** Both saves do nothing for an id that has no record. */
+/** Every save does nothing for an id that has no record. */
 export type RecordAccess = {
   getRecord: (id: string) => DiffuserRecord | undefined;
   /** For the user's changes: rejects, and changes nothing, when storage fails. */
   saveEdit: (id: string, update: RecordUpdate) => Promise<void>;
+  /** `saveEdit` for many ids with one store update. A failure keeps the edits stored before it. */
+  saveEdits: (ids: string[], update: RecordUpdate) => Promise<void>;
   /** For facts about the diffuser: they stay in memory, flagged as unsaved, when storage fails. */
   saveReading: (id: string, update: RecordUpdate) => Promise<void>;
 };

@@ -92,12 +92,12 @@ export async function restoreBaseSchedule(
   });
 }
 
-export function stageScheduleCopy(
+export function stageScheduleCopies(
   { records }: OperationContext,
-  id: string,
+  ids: string[],
   template: ScheduleTemplate
 ): Promise<void> {
-  return records.saveEdit(id, (record) =>
+  return records.saveEdits(ids, (record) =>
     stagePendingSchedule(record, adaptTemplate(template, record))
   );
 }
