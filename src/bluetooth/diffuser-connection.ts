@@ -7,7 +7,7 @@ import { createCommandQueue } from "./command-queue";
 import { DiffuserError } from "./diffuser-error";
 import type { Clock } from "./diffuser-link";
 import { createFrameChannel, type FrameRecorder } from "./frame-channel";
-import { getLoginFeatures, logIn } from "./login";
+import { getLoginFeatures, hasAcceptedLogin, logIn } from "./login";
 import { isDumpFrame } from "./protocol/decode-frame";
 import {
   encodeAcknowledgement,
@@ -42,9 +42,7 @@ export function createDiffuserConnection(
     getLoginFeatures(loginReplies.frames)?.usesAcknowledgements ?? true;
 
   channel.addFrameListener((frame) => {
-    const isLoggedIn = loginReplies.frames.some(
-      (reply) => reply.type === "login" && reply.reply.result === "accepted"
-    );
+    const isLoggedIn = hasAcceptedLogin(loginReplies.frames);
     const acknowledgement =
       isLoggedIn && usesAcknowledgements() ?
         encodeAcknowledgement(frame)

@@ -27,6 +27,8 @@ export type ScanEnd = "completed" | "stopped";
 /** Returns the phone's time; called at the moment that a clock frame is built. */
 export type Clock = () => Date;
 
+export const getSystemTime: Clock = () => new Date();
+
 export type ConnectOptions = {
   loginCode?: string;
   linkHints?: LinkHints | null;

@@ -8,14 +8,17 @@ import type { Slot } from "@/domain/schedule";
 import { createCancellationScope } from "./cancellation-scope";
 import type { DiffuserConnection, Snapshot } from "./diffuser-connection";
 import { DiffuserError } from "./diffuser-error";
-import type { Clock, ConnectOptions, OilLevel } from "./diffuser-link";
+import {
+  getSystemTime,
+  type Clock,
+  type ConnectOptions,
+  type OilLevel,
+} from "./diffuser-link";
 import { encodeOil, encodePower } from "./protocol/encode-frame";
 import { encodeSlotWrites } from "./protocol/encode-slots";
 import { readBack } from "./read-back";
 
 const RECONNECT_DELAY_MS = 1_000;
-
-const getSystemTime: Clock = () => new Date();
 
 export type DiffuserSession = ReturnType<typeof createDiffuserSession>;
 

@@ -8,8 +8,8 @@ const WRITE_TIMEOUT_MS = 5_000;
 
 export type FrameChannel = ReturnType<typeof createFrameChannel>;
 
-export type FrameRecorder<T extends Frame = Frame> = {
-  frames: T[];
+export type FrameRecorder = {
+  frames: Frame[];
   /** Resolves to false if `frames` has not reached `frameCount` within `timeoutMs`. */
   waitForCount: (frameCount: number, timeoutMs: number) => Promise<boolean>;
   stop: () => void;

@@ -23,6 +23,10 @@ function listReplies(frames: Frame[]): LoginReply[] {
   );
 }
 
+export function hasAcceptedLogin(frames: Frame[]): boolean {
+  return listReplies(frames).some((reply) => reply.result === "accepted");
+}
+
 /** Returns null while no reply has carried the feature bytes. */
 export function getLoginFeatures(frames: Frame[]): DiffuserFeatures | null {
   return (

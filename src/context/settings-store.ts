@@ -19,13 +19,12 @@ export function createSettingsStore({ keyValueStore, system }: Services) {
   let changesSinceLaunch: Partial<Settings> = {};
 
   /** Merges into the stored value, so that a failed load is never saved back as the defaults. */
-  async function saveChanges(): Promise<Settings> {
+  async function saveChanges(): Promise<void> {
     const settings = {
       ...((await repository.loadRecord()) ?? defaults),
       ...changesSinceLaunch,
     };
     await repository.saveRecord(settings);
-    return settings;
   }
 
   return createStore<SettingsState>()((set, get) => ({

@@ -1,3 +1,4 @@
+import { compareStrings } from "./compare-strings";
 import { getIntensityStep, type IntensityStep, type Timing } from "./intensity";
 import { END_OF_DAY, START_OF_DAY, type TimeOfDay } from "./time-of-day";
 import { ALL_WEEKDAYS, type WeekdayMask } from "./weekdays";
@@ -47,9 +48,8 @@ export function sortSlotsByStart<T extends { start: TimeOfDay }>(
   slots: T[]
 ): T[] {
   // Zero-padded "HH:mm" strings order the same as their minutes.
-  return [...slots].sort(
-    (first, second) =>
-      Number(first.start > second.start) - Number(first.start < second.start)
+  return [...slots].sort((first, second) =>
+    compareStrings(first.start, second.start)
   );
 }
 

@@ -1,3 +1,4 @@
+import { compareStrings } from "./compare-strings";
 import type { Diffuser } from "./diffuser";
 import { foldText, MAX_LABEL_LENGTH } from "./text-input";
 
@@ -17,10 +18,7 @@ function sortNaturally<T>(items: T[], getFoldedText: (item: T) => string): T[] {
         digits.padStart(MAX_LABEL_LENGTH, "0")
       ),
     }))
-    .sort(
-      (first, second) =>
-        Number(first.key > second.key) - Number(first.key < second.key)
-    )
+    .sort((first, second) => compareStrings(first.key, second.key))
     .map(({ item }) => item);
 }
 

@@ -41,6 +41,14 @@ export function parseDecimal(
     : { value };
 }
 
+/** A blank field has neither a value nor an error. */
+export function parseOptionalDecimal(
+  text: string | undefined,
+  range: NumberRange
+) {
+  return text?.trim() ? parseDecimal(text, range) : undefined;
+}
+
 export function parseLoginCode(
   text: string
 ): ParseResult<string, "notFourDigits"> {

@@ -1,4 +1,5 @@
 import { DiffuserError } from "@/bluetooth/diffuser-error";
+import { getSystemTime } from "@/bluetooth/diffuser-link";
 import {
   clearPendingSchedule,
   getBaseSlots,
@@ -27,7 +28,7 @@ async function writeAndConfirmSlots(
   slots: Slot[]
 ): Promise<void> {
   await records.saveEdit(id, markWriteStarted);
-  await link.writeSchedule(slots, () => new Date());
+  await link.writeSchedule(slots, getSystemTime);
   const state = await readAndStoreState(link, records, id);
   if (!areSlotListsEqual(state.slots, slots)) {
     throw new DiffuserError(

@@ -5,6 +5,7 @@ import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { FailureNotice } from "@/components/FailureNotice";
 import { joinParts } from "@/components/format-text";
+import { LockableForm } from "@/components/LockableForm";
 import { Bottle } from "@/components/oil/Bottle";
 import {
   formatOilPercent,
@@ -110,7 +111,7 @@ function Refill({ navigation, record }: ScreenProps<"Refill"> & RecordProps) {
         />
       )}
       {status && (
-        <View key={tank} style={[styles.form, isSaving && styles.locked]}>
+        <LockableForm key={tank} isLocked={isSaving}>
           <LevelPreview status={status} />
           <Card>
             <OilLevelPicker
@@ -124,7 +125,7 @@ function Refill({ navigation, record }: ScreenProps<"Refill"> & RecordProps) {
             shouldShowErrors={shouldShowErrors}
             onChange={(changes) => form.changeInput(tank, changes)}
           />
-        </View>
+        </LockableForm>
       )}
       <UnsavedEditsDialog guard={guard} />
     </Screen>
@@ -134,8 +135,6 @@ function Refill({ navigation, record }: ScreenProps<"Refill"> & RecordProps) {
 export const RefillScreen = withRecord<ScreenProps<"Refill">>(Refill);
 
 const styles = StyleSheet.create({
-  form: { gap: 12 },
-  locked: { opacity: 0.5, pointerEvents: "none" },
   preview: { alignItems: "center", gap: 2 },
   tallPreview: { paddingTop: 28, paddingBottom: 16 },
   percent: { marginTop: 10, fontSize: 44, lineHeight: 52 },

@@ -10,7 +10,7 @@ export type SystemService = {
   addAppStateListener: (
     listener: (state: AppStateStatus) => void
   ) => () => void;
-  /** Themes the native parts: the keyboard, headers and switches. */
+  /** Themes the native parts: the keyboard and headers. */
   setColorScheme: (theme: ThemePreference) => void;
   setRootBackgroundColor: (color: string) => void;
   hideSplashScreen: () => void;

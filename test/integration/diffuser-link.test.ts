@@ -1,4 +1,5 @@
 import { createDiffuserLink } from "@/bluetooth/create-diffuser-link";
+import { getSystemTime } from "@/bluetooth/diffuser-link";
 import { resolveSlots } from "@/domain/schedule-draft";
 import { SIMULATED_MODELS } from "../../dev/simulation/diffuser-config";
 import { REALISTIC_LATENCIES } from "../../dev/simulation/latencies";
@@ -17,7 +18,6 @@ import {
 } from "../helpers/samples";
 
 const FIVE_SLOTS = resolveSlots(createCustomDraft(createSlots(...FIVE_RANGES)));
-const getSystemTime = () => new Date();
 
 async function createLink(overrides) {
   const environment = await createEnvironment(

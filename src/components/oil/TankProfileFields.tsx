@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import type { TankProfile } from "@/domain/effective-profile";
 import {
   CAPACITY_RANGE_ML,
-  parseDecimal,
+  parseOptionalDecimal,
   RATE_RANGE_ML_PER_HOUR,
   type NumberRange,
 } from "@/domain/text-input";
@@ -33,9 +33,7 @@ function NumberField({
   if (!current.isEditable) return null;
   const currentText = formatNumber(current.value, i18n.language);
   const error =
-    shouldShowError && text?.trim() ?
-      parseDecimal(text, range).error
-    : undefined;
+    shouldShowError ? parseOptionalDecimal(text, range)?.error : undefined;
   const values = {
     example: currentText,
     minimum: formatNumber(range.minimum, i18n.language),

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { CARD_GAP } from "@/constants/layout";
+import { StyleSheet } from "react-native";
 import type { DiffuserRecord } from "@/domain/diffuser";
 import { getIntensitySteps } from "@/domain/effective-profile";
 import { SCHEDULE_MODES } from "@/domain/schedule";
 import { resolveSlots, type ScheduleDraft } from "@/domain/schedule-draft";
 import type { ValidationError } from "@/domain/schedule-validation";
 import { Card } from "../Card";
+import { LockableForm } from "../LockableForm";
 import { Notice } from "../Notice";
 import { SegmentedPicker } from "../SegmentedPicker";
 import { IntensityPicker } from "./IntensityPicker";
@@ -37,10 +37,7 @@ export function ScheduleForm({
     onChange({ ...draft, ...changes });
 
   return (
-    <View
-      aria-hidden={isLocked}
-      style={[styles.form, isLocked && styles.locked]}
-    >
+    <LockableForm isLocked={isLocked}>
       <SegmentedPicker
         label={t("schedule.modeLabel")}
         options={SCHEDULE_MODES}
@@ -80,12 +77,10 @@ export function ScheduleForm({
       <Card>
         <WeekChart slots={resolveSlots(draft)} />
       </Card>
-    </View>
+    </LockableForm>
   );
 }
 
 const styles = StyleSheet.create({
-  form: { gap: CARD_GAP },
-  locked: { opacity: 0.5, pointerEvents: "none" },
   intensity: { gap: 8, paddingVertical: 14 },
 });

@@ -8,9 +8,8 @@ import {
 import { listTankStatuses } from "@/domain/tank-status";
 import {
   CAPACITY_RANGE_ML,
-  parseDecimal,
+  parseOptionalDecimal,
   RATE_RANGE_ML_PER_HOUR,
-  type NumberRange,
 } from "@/domain/text-input";
 import { useNow } from "../app/use-lifecycle";
 
@@ -20,10 +19,6 @@ export type TankInput = {
   capacityText?: string;
   rateText?: string;
 };
-
-function parseOptionalDecimal(text: string | undefined, range: NumberRange) {
-  return text?.trim() ? parseDecimal(text, range) : undefined;
-}
 
 export function useRefillForm(record: DiffuserRecord) {
   const now = useNow();
